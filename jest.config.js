@@ -1,0 +1,40 @@
+const expoPreset = require('jest-expo/ios/jest-preset');
+
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+const ES_MODULE_PACKAGES = 'supercluster|kdbush|geokdbush|tinyqueue';
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+      moduleNameMapper,
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}|expo)/)`],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo/ios',
+      roots,
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.ts'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|@shopify/flash-list|@gorhom|`),
+      ),
+    },
+  ],
+};
