@@ -1,0 +1,8 @@
+export type SharedMimeType =
+  'image/jpeg' | 'image/png' | 'video/mp4' | 'application/zip' | 'text/calendar';
+
+/** Both methods resolve when the sheet closes, whether or not the user shared. */
+export interface ShareSheet {
+  shareFile(fileUri: string, mimeType: SharedMimeType): Promise<void>;
+  shareLink(url: string, title: string): Promise<void>;
+}
