@@ -1,0 +1,59 @@
+import { type Column, getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+
+import type { SqlValue } from '@/lib/platform';
+import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
+
+import type { Reader, Transaction } from './database';
+import { DERIVE_COLUMNS, type Entity, ENTITY_TABLES, type EntityRows } from './entities';
+
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_STATEMENT = 250;
+
+/** `column IN (values)` with one bound parameter, so that `values` can have any length. */
+export function isInList(column: Column, values: string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+export async function selectRows<E extends Entity>(
+  reader: Reader,
+  entity: E,
+  ids: string[],
+): Promise<EntityRows[E][]> {
+  const table = ENTITY_TABLES[entity as Entity];
+  const rows = await reader.select().from(table).where(isInList(table.id, ids));
+  return rows as EntityRows[E][];
+}
+
+function toSqlValue(column: Column, row: object): SqlValue {
+  const value = (row as Record<string, unknown>)[column.name] ?? column.default ?? null;
+  return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
+}
+
+/**
+ * Stores whole rows with their derived columns, and stamps nothing. The SQL is built here because
+ * Drizzle's multi-row insert costs more than the statement itself.
+ */
+export async function storeRows<E extends Entity>(
+  tx: Transaction,
+  entity: E,
+  rows: EntityRows[E][],
+  verb: 'insert' | 'replace',
+): Promise<void> {
+  const table = ENTITY_TABLES[entity];
+  const columns: Column[] = Object.values(getTableColumns(table));
+  const columnList = columns.map((column) => `"${column.name}"`).join(',');
+  const placeholders = `(${columns.map(() => '?').join(',')})`;
+
+  for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_STATEMENT)) {
+    const parameters: SqlValue[] = [];
+    for (const row of chunk) {
+      const completeRow = { ...row, ...DERIVE_COLUMNS[entity](row) };
+      parameters.push(...columns.map((column) => toSqlValue(column, completeRow)));
+    }
+    const valueList = chunk.map(() => placeholders).join(',');
+    await tx.connection.query(
+      `${verb} into ${getTableName(table)} (${columnList}) values ${valueList}`,
+      parameters,
+    );
+  }
+}
