@@ -1,0 +1,3 @@
+const { rmSync } = require('node:fs');
+
+module.exports = () => rmSync('.cache/test-files', { recursive: true, force: true });
