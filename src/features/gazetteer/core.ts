@@ -1,0 +1,2 @@
+export { findNearestTown, listTowns } from './services/towns';
+export type { Town } from './utils/townCells';
