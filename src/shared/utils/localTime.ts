@@ -33,3 +33,8 @@ export function resolveCaptureTime(
 export function getLocalDay(takenAtLocal: string): string {
   return takenAtLocal.slice(0, 10);
 }
+
+/** Returns the same time of day on `day` (`YYYY-MM-DD`). */
+export function replaceLocalDay(takenAtLocal: string, day: string): string {
+  return day + takenAtLocal.slice(day.length);
+}

@@ -1,4 +1,8 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 const MS_PER_DAY = 86_400_000;
+
+export type DueStatus = 'notDue' | 'dueToday' | 'overdue';
 
 /** A tree is due from `lastVisitAt + reminderDays` on. Returns `null` if it never falls due. */
 export function getDueAt(reminderDays: number | null, lastVisitAt: string | null): Date | null {
@@ -6,4 +10,11 @@ export function getDueAt(reminderDays: number | null, lastVisitAt: string | null
     return null;
   }
   return new Date(Date.parse(lastVisitAt) + reminderDays * MS_PER_DAY);
+}
+
+export function getDueStatus(dueAt: Date | null, now: Date): DueStatus {
+  if (dueAt === null || now < dueAt) {
+    return 'notDue';
+  }
+  return isSameDay(dueAt, now) ? 'dueToday' : 'overdue';
 }

@@ -2,6 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import { type Draft, drafts, type RecordWriter } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
+import { getLocalDay, replaceLocalDay, resolveCaptureTime } from '@/shared/utils/localTime';
 
 import { groupPhotosByDay } from '../utils/groupPhotosByDay';
 import { insertVisit } from './insertVisit';
@@ -32,6 +33,28 @@ export async function updateDraft(
   patch: Partial<Pick<Draft, 'treeId' | 'note' | 'formValues'>>,
 ): Promise<void> {
   await diary.database.write((tx) => tx.update(drafts).set(patch).where(eq(drafts.id, draftId)));
+}
+
+/** Moves the photos of `fromDay` to `toDay` (`YYYY-MM-DD`), which then counts as confirmed. */
+export async function changeDraftDay(
+  diary: Diary,
+  { draftId, fromDay, toDay }: { draftId: string; fromDay: string; toDay: string },
+): Promise<void> {
+  await diary.database.write(async (tx) => {
+    const draft = await tx.select().from(drafts).where(eq(drafts.id, draftId)).get();
+    if (draft === undefined) {
+      throw new Error(`Cannot change draft ${draftId}: no such row`);
+    }
+    const photos = draft.photos.map(({ file, capture }) => {
+      if (getLocalDay(capture.takenAtLocal) !== fromDay) {
+        return { file, capture };
+      }
+      const takenAtLocal = replaceLocalDay(capture.takenAtLocal, toDay);
+      const captureTime = resolveCaptureTime(takenAtLocal, capture.utcOffsetMinutes);
+      return { file, capture: { ...capture, ...captureTime, isDateEstimated: false } };
+    });
+    await tx.update(drafts).set({ photos }).where(eq(drafts.id, draftId));
+  });
 }
 
 /** Deletes the draft and its photo files. */

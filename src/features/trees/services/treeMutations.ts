@@ -1,0 +1,70 @@
+import { and, eq } from 'drizzle-orm';
+
+import { commitDraft } from '@/features/visits/core';
+import { isLiveTree, type RecordWriter, type Tree, trees } from '@/lib/db';
+import { type Diary, writeRecords } from '@/lib/diary';
+import type { Coordinates } from '@/shared/types/geo';
+
+import type { TreeFormValues } from '../schema';
+import { getPlaceNameAfterMove } from '../utils/placeName';
+import { parseTreeForm } from '../utils/treeFormValues';
+import { canEditTree } from '../utils/treePermissions';
+import { insertTree } from './insertTree';
+
+async function requireOwnTree(diary: Diary, writer: RecordWriter, treeId: string): Promise<Tree> {
+  const tree = await writer.tx
+    .select()
+    .from(trees)
+    .where(and(eq(trees.id, treeId), isLiveTree))
+    .get();
+  if (tree === undefined) {
+    throw new Error(`Tree ${treeId} is unknown or deleted`);
+  }
+  if (!canEditTree(diary.userId, tree)) {
+    throw new Error(`User ${diary.userId} is not the owner of tree ${treeId}`);
+  }
+  return tree;
+}
+
+/** Creates the tree and its first visits in one transaction, and returns the tree's id. */
+export async function createTreeFromDraft(
+  diary: Diary,
+  { draftId, values }: { draftId: string; values: TreeFormValues },
+): Promise<string> {
+  const tree = parseTreeForm(values);
+  return writeRecords(diary, async (writer) => {
+    const treeId = await insertTree(diary, writer, tree);
+    await commitDraft(diary, writer, { draftId, treeId, note: '' });
+    return treeId;
+  });
+}
+
+export async function updateTree(
+  diary: Diary,
+  { treeId, values }: { treeId: string; values: TreeFormValues },
+): Promise<void> {
+  const patch = parseTreeForm(values);
+  await writeRecords(diary, async (writer) => {
+    await requireOwnTree(diary, writer, treeId);
+    await writer.update('tree', treeId, patch);
+  });
+}
+
+export function moveTreePin(
+  diary: Diary,
+  { treeId, location }: { treeId: string; location: Coordinates },
+): Promise<void> {
+  return writeRecords(diary, async (writer) => {
+    const tree = await requireOwnTree(diary, writer, treeId);
+    const placeName = getPlaceNameAfterMove(tree.placeName ?? '', tree, location) || null;
+    await writer.update('tree', treeId, { lat: location.lat, lng: location.lng, placeName });
+  });
+}
+
+/** Marks only the tree row, so that a restore brings back exactly the visits that were live. */
+export function deleteTree(diary: Diary, treeId: string): Promise<void> {
+  return writeRecords(diary, async (writer) => {
+    await requireOwnTree(diary, writer, treeId);
+    await writer.update('tree', treeId, { deletedAt: writer.timestamp });
+  });
+}

@@ -1,0 +1,4 @@
+export interface PageRange {
+  limit: number;
+  offset: number;
+}
