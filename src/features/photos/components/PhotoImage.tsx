@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Photo } from '@/lib/db';
+import { useDiary } from '@/lib/diary/hooks';
+
+const FADE_DURATION_MS = 180;
+
+export interface PhotoImageProps {
+  /** `null` shows the placeholder. So does a photo whose files have not been downloaded. */
+  photo: Pick<Photo, 'localPath' | 'thumbnailPath'> | null;
+  /** `full` shows the thumbnail until the full photo has loaded, or while it is not downloaded. */
+  variant?: 'thumbnail' | 'full';
+  contentFit?: 'cover' | 'contain';
+  /** Sets the size and the corner radius. */
+  style?: StyleProp<ViewStyle>;
+  /** Without a label, screen readers skip the image. */
+  accessibilityLabel?: string;
+  /** Turn it off in a view that is captured as an image. */
+  isAnimated?: boolean;
+  /** Called when the image has been drawn, or has failed to load. */
+  onLoadEnd?: () => void;
+}
+
+export function PhotoImage({
+  photo,
+  variant = 'thumbnail',
+  contentFit = 'cover',
+  style,
+  accessibilityLabel,
+  isAnimated = true,
+  onLoadEnd,
+}: PhotoImageProps): ReactElement {
+  const { files } = useDiary();
+  const isReducedMotion = useReducedMotion();
+  const thumbnailPath = photo?.thumbnailPath ?? null;
+  const fullPath = photo?.localPath ?? null;
+  const path = variant === 'full' ? (fullPath ?? thumbnailPath) : (thumbnailPath ?? fullPath);
+  const hasPreview = thumbnailPath !== null && path !== thumbnailPath;
+
+  return (
+    <View
+      style={[styles.frame, style]}
+      accessible={accessibilityLabel !== undefined}
+      role={accessibilityLabel === undefined ? undefined : 'img'}
+      aria-label={accessibilityLabel}
+    >
+      {path !== null && (
+        <Image
+          source={files.getUri(path)}
+          placeholder={hasPreview ? files.getUri(thumbnailPath) : undefined}
+          recyclingKey={thumbnailPath ?? path}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          cachePolicy={variant === 'full' ? 'none' : 'memory'}
+          transition={isAnimated && !isReducedMotion ? FADE_DURATION_MS : 0}
+          onDisplay={onLoadEnd}
+          onError={onLoadEnd}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,15 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../limits';
+
+export const photoStrings = {
+  problems: {
+    unavailable:
+      'This photo couldn’t be opened. If it’s stored in the cloud, go online and try again.',
+    empty: 'This file is empty.',
+    truncated: 'This file is cut short, so part of the photo is missing.',
+    undecodable: 'This file is damaged, or isn’t a kind of photo that this phone can read.',
+    tooManyBytes: `This photo is larger than ${MAX_PHOTO_BYTES / 1_000_000} MB.`,
+    tooManyPixels: `This photo has more than ${MAX_PHOTO_PIXELS / 1_000_000} megapixels.`,
+    diskFull: 'Your phone is out of storage. Free up some space and try again.',
+  },
+  unexpectedProblem: 'This photo couldn’t be saved. Please try again.',
+};
