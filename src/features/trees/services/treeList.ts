@@ -34,7 +34,10 @@ export function listSortedTrees(
 export async function countTrees(diary: Diary): Promise<TreeCounts> {
   const now = diary.platform.clock.getNow().toISOString();
   const counts = await diary.database.read
-    .select({ treeCount: count(), dueCount: sql<number>`count(*) filter (where ${dueAt} <= ${now})` })
+    .select({
+      treeCount: count(),
+      dueCount: sql<number>`count(*) filter (where ${dueAt} <= ${now})`,
+    })
     .from(trees)
     .leftJoin(visits, eq(visits.id, selectLastVisitId(trees.id)))
     .where(isLiveTree)
