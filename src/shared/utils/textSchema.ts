@@ -1,20 +1,20 @@
 import { z } from 'zod';
 
-/** With the `u` flag, the surrogate range matches only unpaired surrogates. */
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+import { commonStrings } from '../constants/strings/common';
+import { formatNumber } from './formatNumber';
 
 export function countCodePoints(text: string): number {
-  return [...text].length;
+  return Array.from(text).length;
 }
 
-/** Typed text of at most `maxLength` code points, trimmed, without what the server cannot store. */
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
+/** Trimmed text of at most `maxLength` code points. With `requiredMessage` it cannot be empty. */
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  const schema = z
     .string()
-    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
     .trim()
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      `Use ${maxLength.toLocaleString()} characters or fewer.`,
+      commonStrings.textTooLong(formatNumber(maxLength)),
     );
+  return requiredMessage === undefined ? schema : schema.min(1, requiredMessage);
 }

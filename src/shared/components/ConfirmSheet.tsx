@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { commonStrings } from '../constants/strings/common';
+import { getErrorMessage } from '../utils/errors';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+
+export interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The sheet stays open, so that it can show `isLoading` and `error`. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  isConfirmDisabled?: boolean;
+  error?: Error | null;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = commonStrings.cancel,
+  onConfirm,
+  isDestructive = false,
+  isLoading,
+  isConfirmDisabled,
+  error,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        isDisabled={isConfirmDisabled}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+    </Sheet>
+  );
+}

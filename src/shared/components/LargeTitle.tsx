@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import { Text } from './Text';
+
+export interface LargeTitleProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The one large title of a screen. It has no horizontal margin of its own. */
+export function LargeTitle({ title, subtitle, trailing, style }: LargeTitleProps): ReactElement {
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.row}>
+        <Text role="heading" variant="display" style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+      </View>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flex: 1, paddingTop: spacing.xs },
+});

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../constants/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SettingsRowProps {
+  label: string;
+  icon?: LucideIcon;
+  description?: string;
+  value?: string;
+  /** Replaces the chevron of a row that has `onPress`. `null` removes it. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function SettingsRow({
+  label,
+  icon,
+  description,
+  value,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />,
+  isDestructive = false,
+  isDisabled = false,
+}: SettingsRowProps): ReactElement {
+  const color = isDestructive ? 'danger' : 'text';
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      <View style={styles.labels}>
+        <Text color={color}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

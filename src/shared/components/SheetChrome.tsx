@@ -1,0 +1,50 @@
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { commonStrings } from '../constants/strings/common';
+import { radii, spacing } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+// The library's own parts announce themselves as sliders, and its backdrop closes without asking.
+
+export interface SheetBackdropProps extends BottomSheetBackdropProps {
+  onPress: () => void;
+}
+
+export function SheetBackdrop({ animatedIndex, style, onPress }: SheetBackdropProps): ReactElement {
+  const { colors } = useTheme();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View style={[style, { backgroundColor: colors.backdrop }, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label={commonStrings.dismiss}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: colors.ring }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { pointerEvents: 'none' },
+  handle: { alignItems: 'center', padding: spacing.md },
+  grip: { width: 36, height: 4, borderRadius: radii.pill },
+});
