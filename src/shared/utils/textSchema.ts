@@ -1,20 +1,20 @@
 import { z } from 'zod';
 
-import { commonStrings } from '../constants/strings/common';
-import { formatNumber } from './formatNumber';
+/** With the `u` flag, the surrogate range matches only unpaired surrogates. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return [...text].length;
 }
 
-/** Trimmed text of at most `maxLength` code points. With `requiredMessage` it cannot be empty. */
-export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  const schema = z
+/** Typed text of at most `maxLength` code points, trimmed, without what the server cannot store. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
     .trim()
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      commonStrings.textTooLong(formatNumber(maxLength)),
+      `Use ${maxLength.toLocaleString()} characters or fewer.`,
     );
-  return requiredMessage === undefined ? schema : schema.min(1, requiredMessage);
 }

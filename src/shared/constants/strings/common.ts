@@ -16,7 +16,6 @@ export const commonStrings = {
   loadFailedTitle: 'This didn’t load',
   unknownError: 'Something went wrong. Please try again.',
   diskFullError: 'This phone is out of storage. Free up some space, then try again.',
-  textTooLong: (limit: string): string => `Use ${limit} characters or fewer.`,
   reminderIntervals: {
     off: 'Off',
     weekly: 'Weekly',
