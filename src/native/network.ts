@@ -1,0 +1,24 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
+
+import type { Network, NetworkStatus } from '@/lib/platform';
+
+/** A connection of unknown cost counts as cellular, so "Wi-Fi only" never spends mobile data. */
+function toNetworkStatus({ type, isConnected }: NetworkState): NetworkStatus {
+  if (isConnected === false) {
+    return 'offline';
+  }
+  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'cellular';
+}
+
+export const network: Network = {
+  getStatus: async () => toNetworkStatus(await getNetworkStateAsync()),
+  subscribe(listener) {
+    const subscription = addNetworkStateListener((state) => listener(toNetworkStatus(state)));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,53 @@
+import * as Notifications from 'expo-notifications';
+
+import { createNotifier } from './notifier';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+function buildResponse(identifier: string, path: string) {
+  return { notification: { request: { identifier, content: { data: { path } } } } };
+}
+
+function emitResponse(response: object) {
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall[0](response);
+}
+
+it('schedules a date trigger under the given id', async () => {
+  const fireAt = new Date('2027-01-31T09:00:00Z');
+
+  await createNotifier().schedule('a1', fireAt, { title: 'Oak', body: 'Due', path: '/trees' });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'a1',
+    content: { title: 'Oak', body: 'Due', data: { path: '/trees' }, sound: true },
+    trigger: { type: 'date', date: fireAt, channelId: 'reminders' },
+  });
+});
+
+it('reports a tap while the app runs', () => {
+  const listener = jest.fn();
+  createNotifier().subscribeToTaps(listener);
+
+  emitResponse(buildResponse('a1', '/trees'));
+
+  expect(listener.mock.calls).toEqual([['/trees']]);
+});
+
+it('reports the launching tap once, although it also arrives as an event', () => {
+  const response = buildResponse('a1', '/tree/t1/revisit');
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(response);
+  const listener = jest.fn();
+
+  createNotifier().subscribeToTaps(listener);
+  emitResponse(response);
+
+  expect(listener.mock.calls).toEqual([['/tree/t1/revisit']]);
+});
