@@ -1,0 +1,13 @@
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+
+import { ApiError } from './errors.ts';
+
+export function limitBody(maxBytes: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw new ApiError('payload_too_large', `The request body exceeds ${maxBytes} bytes.`);
+    },
+  });
+}
