@@ -1,0 +1,2 @@
+export { paintTreePhoto, type TreePhotoOptions } from './paintTreePhoto';
+export { TREE_SPECIES, type TreeSpecies } from './species';
