@@ -7,6 +7,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
 import { createDependencies } from './dependencies.ts';
+import { startScheduler } from './jobs/scheduler.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -28,6 +29,8 @@ export async function runServer(config: Config): Promise<void> {
   const dependencies = createDependencies(config);
   const { db, logger } = dependencies;
 
+  const scheduler = await startScheduler(dependencies);
+
   const handleRequest = getRequestListener(createApp(dependencies).fetch);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
     void handleRequest(request, response);
@@ -38,6 +41,6 @@ export async function runServer(config: Config): Promise<void> {
 
   await stopSignal;
   logger.info('shutting down');
-  await closeHttpServer(server);
+  await Promise.all([closeHttpServer(server), scheduler.stop({ timeout: SHUTDOWN_TIMEOUT_MS })]);
   await db.$client.end();
 }

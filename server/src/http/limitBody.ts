@@ -2,8 +2,9 @@ import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import { ApiError } from './errors.ts';
+import type { AppEnv } from './router.ts';
 
-export function limitBody(maxBytes: number): MiddlewareHandler {
+export function limitBody(maxBytes: number): MiddlewareHandler<AppEnv> {
   return bodyLimit({
     maxSize: maxBytes,
     onError: () => {

@@ -42,7 +42,8 @@ export function createS3Store({ bucketUrl, ...credentials }: S3Settings): Object
   return {
     async put(key, bytes) {
       const headers = { 'Content-Type': 'image/jpeg' };
-      await checkResponse(await sendRequest(key, { method: 'PUT', headers, body: bytes }));
+      const body = bytes as Uint8Array<ArrayBuffer>;
+      await checkResponse(await sendRequest(key, { method: 'PUT', headers, body }));
     },
 
     async get(key) {

@@ -1,0 +1,58 @@
+import { getTableColumns, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+import type { Queryable } from './client.ts';
+
+// These helpers send one parameter, whatever the row count. Drizzle's `values` and `inArray` send
+// one for each value, which is slower and fails past PostgreSQL's 65,535 parameters.
+
+type AllowIsoString<Value> = Value extends Date ? Date | string : Value;
+
+/** A whole row of `Table`, whose instants may be ISO strings. */
+export type BulkRow<Table extends PgTable> = {
+  [Key in keyof InferSelectModel<Table>]: AllowIsoString<InferSelectModel<Table>[Key]>;
+};
+
+export function matchAny(column: PgColumn, values: readonly string[]): SQL {
+  return sql`${column} = ANY(${sql.param(values)})`;
+}
+
+function joinList(items: SQL[]): SQL {
+  return sql.join(items, sql`, `);
+}
+
+/** Builds a FROM item named `source`, with the table's columns under their property names. */
+function buildRowSource<Table extends PgTable>(table: Table, rows: BulkRow<Table>[]): SQL {
+  const definitions = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`json_to_recordset(${JSON.stringify(rows)}) AS source(${joinList(definitions)})`;
+}
+
+export async function insertRows<Table extends PgTable>(
+  db: Queryable,
+  table: Table,
+  rows: BulkRow<Table>[],
+  options: { ignoreConflicts?: boolean } = {},
+): Promise<void> {
+  if (rows.length === 0) return;
+  const insert = db.insert(table).select(sql`SELECT * FROM ${buildRowSource(table, rows)}`);
+  await (options.ignoreConflicts ? insert.onConflictDoNothing() : insert);
+}
+
+/** Overwrites every column of the rows whose `id` matches. */
+export async function updateRows<Table extends PgTable & { id: PgColumn }>(
+  db: Queryable,
+  table: Table,
+  rows: BulkRow<Table>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(column.name)} = source.${sql.identifier(key)}`,
+  );
+  await db.execute(sql`
+    UPDATE ${table} SET ${joinList(assignments)}
+    FROM ${buildRowSource(table, rows)}
+    WHERE ${table.id} = source.id
+  `);
+}
