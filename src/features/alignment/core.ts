@@ -1,0 +1,2 @@
+export { canAlignVisit } from './utils/canAlignVisit';
+export { type CropLayout, getCropLayout, getPlacement } from './utils/cropLayout';

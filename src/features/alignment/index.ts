@@ -1,0 +1,2 @@
+export * from './core';
+export { AlignedPhoto } from './components/AlignedPhoto';
