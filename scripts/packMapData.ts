@@ -1,6 +1,7 @@
-// Writes the bundled town list (GeoNames).
+// Writes the bundled towns (GeoNames) and coastlines (Natural Earth).
 import { writeFileSync } from 'node:fs';
 
+import { packLand } from './mapData/packLand';
 import { packTowns } from './mapData/packTowns';
 
 function writeAsset(fileName: string, data: Record<string, string>): void {
@@ -8,3 +9,4 @@ function writeAsset(fileName: string, data: Record<string, string>): void {
 }
 
 writeAsset('towns.json', packTowns());
+writeAsset('land.json', packLand());

@@ -47,6 +47,7 @@ function createDefaultPlatform(directory: string) {
     sqlDriver: createNodeSqlDriver(directory),
     CameraView: () => null,
     DatePicker: () => null,
+    GoogleMap: null,
   } satisfies Platform;
   return { ...platform, directory, reportedErrors };
 }

@@ -12,6 +12,7 @@ import type { FileTransfer } from './fileTransfer';
 import type { ImageProcessor } from './imageProcessor';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationSource } from './location';
+import type { GoogleMapProps } from './map';
 import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { OrientationSensor } from './orientationSensor';
@@ -46,4 +47,6 @@ export interface Platform {
   sqlDriver: SqlDriver;
   CameraView: ComponentType<CameraViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** `null` in a build without a Google Maps key. */
+  GoogleMap: ComponentType<GoogleMapProps> | null;
 }

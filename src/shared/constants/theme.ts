@@ -24,6 +24,8 @@ const lightColors = {
   mapWater: '#CEDFE2',
   mapGrid: 'rgba(85, 102, 90, 0.09)',
   mapLabel: '#55665A',
+  mapArea: 'rgba(44, 74, 57, 0.16)',
+  mapPinFrame: '#FFFCF6',
   mapPosition: '#2F7BD9',
   mapPositionHalo: 'rgba(47, 123, 217, 0.16)',
   /** These three lie over photos, so they are the same in every theme. */
@@ -57,6 +59,8 @@ const darkColors: Colors = {
   mapWater: '#111B20',
   mapGrid: 'rgba(166, 178, 167, 0.08)',
   mapLabel: '#A6B2A7',
+  mapArea: 'rgba(181, 211, 180, 0.16)',
+  mapPinFrame: '#46534A',
   mapPosition: '#6AA9F4',
   mapPositionHalo: 'rgba(106, 169, 244, 0.2)',
 };

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ToastHost } from '@/shared/components';
+
+import { PinPicker, type PinPickerProps } from './PinPicker';
+
+export interface PinPickerModalProps extends PinPickerProps {
+  isVisible: boolean;
+}
+
+export function PinPickerModal({ isVisible, ...pickerProps }: PinPickerModalProps): ReactElement {
+  const isReducedMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={isVisible}
+      animationType={isReducedMotion ? 'none' : 'slide'}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={pickerProps.onCancel}
+    >
+      {/* A modal is a separate native window, so it needs its own gesture root and toast host. */}
+      <GestureHandlerRootView>
+        <PinPicker {...pickerProps} />
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

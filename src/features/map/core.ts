@@ -1,0 +1,2 @@
+export type { MapPin } from './utils/pinIndex';
+export { fitCamera, WORLD_CAMERA } from './utils/viewport';
