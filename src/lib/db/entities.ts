@@ -50,7 +50,12 @@ export const DERIVE_COLUMNS: { [E in Entity]: (row: EntityRows[E]) => Partial<En
   tree: ({ name, species, placeName, storyNote, memorial }) => ({
     sortName: normalizeSearchText(name),
     searchText: normalizeSearchText(
-      [name, species, placeName, storyNote, memorial?.personName, memorial?.dedication].join('\n'),
+      // The first line identifies the tree. Search matches the tree's visits on that line alone.
+      [
+        [name, species, placeName, memorial?.personName].join(' '),
+        storyNote,
+        memorial?.dedication,
+      ].join('\n'),
     ),
   }),
   visit: ({ note }) => ({ searchText: normalizeSearchText(note) }),
