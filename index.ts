@@ -1,0 +1,4 @@
+import { createNativePlatform } from '@/native';
+import { registerApp } from '@/registerApp';
+
+registerApp(createNativePlatform());

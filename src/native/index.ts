@@ -1,0 +1,55 @@
+import { getLocales } from 'expo-localization';
+
+import type { Platform } from '@/lib/platform';
+
+import { readAppSettings } from './appSettings';
+import { createBackgroundTask } from './backgroundTask';
+import { createCrashReporter } from './crashReporter';
+import { crypto } from './crypto';
+import { documentPicker } from './documentPicker';
+import { createFileSystem } from './fileSystem';
+import { fileTransfer } from './fileTransfer';
+import { imageProcessor } from './imageProcessor';
+import { preferenceStore, secureStore } from './keyValueStores';
+import { createLocationSource } from './location';
+import { NativeCameraView } from './NativeCameraView';
+import { NativeDatePicker } from './NativeDatePicker';
+import { network } from './network';
+import { createNotifier } from './notifier';
+import { orientationSensor } from './orientationSensor';
+import { permissions } from './permissions';
+import { photoLibrary } from './photoLibrary';
+import { shareSheet } from './shareSheet';
+import { createSpeciesSource } from './speciesSource';
+import { sqlDriver } from './sqlDriver';
+
+const SPECIES_API_URL = 'https://api.inaturalist.org';
+
+export function createNativePlatform(): Platform {
+  const settings = readAppSettings();
+  const crashReporter = createCrashReporter(settings.sentryDsn);
+  return {
+    apiUrl: settings.apiUrl,
+    backgroundTask: createBackgroundTask(crashReporter),
+    clock: { getNow: () => new Date() },
+    crashReporter,
+    crypto,
+    documentPicker,
+    fileSystem: createFileSystem(),
+    fileTransfer,
+    imageProcessor,
+    location: createLocationSource(crashReporter),
+    network,
+    notifier: createNotifier(),
+    orientationSensor,
+    permissions,
+    photoLibrary,
+    preferenceStore,
+    secureStore,
+    shareSheet,
+    speciesSource: createSpeciesSource(SPECIES_API_URL, getLocales()[0].languageTag),
+    sqlDriver,
+    CameraView: NativeCameraView,
+    DatePicker: NativeDatePicker,
+  };
+}
