@@ -10,7 +10,7 @@ import { DERIVE_COLUMNS, type Entity, ENTITY_TABLES, type EntityRows } from './e
 const MAX_ROWS_PER_STATEMENT = 250;
 
 /** `column IN (values)` with one bound parameter, so that `values` can have any length. */
-export function isInList(column: Column, values: string[]): SQL {
+export function isInList(column: Column | SQL, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

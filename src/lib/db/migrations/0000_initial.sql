@@ -58,6 +58,8 @@ CREATE INDEX `photos_by_visit` ON `photos` (`visitId`,`deletedAt`,`sortIndex`);-
 CREATE INDEX `photos_by_source_hash` ON `photos` (`sourceHash`);--> statement-breakpoint
 CREATE INDEX `photos_pending` ON `photos` (`id`) WHERE "photos"."pendingGroups" is not null;--> statement-breakpoint
 CREATE INDEX `photos_not_uploaded` ON `photos` (`uploadState`) WHERE "photos"."remoteKey" is null;--> statement-breakpoint
+CREATE INDEX `photos_without_original` ON `photos` (`createdAt`) WHERE "photos"."localPath" is null;--> statement-breakpoint
+CREATE INDEX `photos_without_thumbnail` ON `photos` (`createdAt`) WHERE "photos"."thumbnailPath" is null;--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`treeId` text NOT NULL,
@@ -79,6 +81,26 @@ CREATE TABLE `likes` (
 	`treeId` text NOT NULL,
 	`createdAt` text NOT NULL,
 	PRIMARY KEY(`userId`, `treeId`)
+);
+--> statement-breakpoint
+CREATE TABLE `pending_removals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`isPurged` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `queued_requests` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`method` text NOT NULL,
+	`url` text NOT NULL,
+	`body` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `queued_requests_url_unique` ON `queued_requests` (`url`);--> statement-breakpoint
+CREATE TABLE `rejected_edits` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`treeName` text NOT NULL,
+	`text` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sync_state` (

@@ -9,3 +9,26 @@ export const syncState = sqliteTable('sync_state', {
   /** Server time minus device time. */
   clockOffsetMs: integer().notNull().default(0),
 });
+
+/** Records that the server withdrew or refused. They are applied when a pull is complete. */
+export const pendingRemovals = sqliteTable('pending_removals', {
+  id: text().primaryKey(),
+  entity: text({ enum: ['tree', 'visit', 'photo'] }).notNull(),
+  isPurged: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** Text that the user wrote and the server refused. It stays until the user dismisses it. */
+export const rejectedEdits = sqliteTable('rejected_edits', {
+  id: integer().primaryKey(),
+  treeName: text().notNull(),
+  text: text().notNull(),
+});
+
+/** Idempotent requests, such as a like, that are sent before the next push. */
+export const queuedRequests = sqliteTable('queued_requests', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  method: text({ enum: ['post', 'put', 'patch', 'delete'] }).notNull(),
+  /** A later request to the same URL replaces the earlier one. */
+  url: text().notNull().unique(),
+  body: text({ mode: 'json' }),
+});

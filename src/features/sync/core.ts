@@ -1,0 +1,8 @@
+export { type BackupSummary, getBackupSummary } from './services/backupSummary';
+export { copyPhotoFiles } from './services/copyPhotoFiles';
+export { deleteRecordsPermanently } from './services/deleteRecords';
+export { downloadMissingOriginals } from './services/downloadMissingOriginals';
+export { enqueueRequest } from './services/queuedRequests';
+export { waitForSyncStep } from './services/runSyncStep';
+export { syncDiary, syncDiaryRecords } from './services/syncDiary';
+export { runBackgroundSync } from './services/syncTriggers';

@@ -1,0 +1,100 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { ApiSchemas } from '@/lib/api';
+import {
+  type Entity,
+  ENTITY_TABLES,
+  type EntityRows,
+  isInList,
+  pendingRemovals,
+  photos,
+  selectRows,
+  storeRows,
+  type Transaction,
+} from '@/lib/db';
+
+import { saveRejectedText } from './rejectedEdits';
+
+export interface PushedRow<E extends Entity = Entity> {
+  entity: E;
+  /** The row as it was when the request was built. */
+  row: EntityRows[E];
+}
+
+/** A row that was edited while the request was in flight has other timestamps, and stays pending. */
+async function clearMarkers(tx: Transaction, pushedRows: PushedRow[]): Promise<void> {
+  for (const entity of new Set(pushedRows.map((pushed) => pushed.entity))) {
+    const table = ENTITY_TABLES[entity];
+    const rows = pushedRows.filter((pushed) => pushed.entity === entity).map(({ row }) => row);
+    const ids = rows.map((row) => row.id);
+    const versions = rows.map((row) => row.id + JSON.stringify(row.groupTimestamps));
+    const isUnchanged = isInList(sql`${table.id} || ${table.groupTimestamps}`, versions);
+    await tx
+      .update(table)
+      .set({
+        isOnServer: true,
+        pendingGroups: sql`iif(${isUnchanged}, null, ${table.pendingGroups})`,
+      })
+      .where(isInList(table.id, ids));
+  }
+}
+
+/** The server re-emits every pushed id, so the next pull restores or removes the row. */
+async function rejectRow(tx: Transaction, { entity, row }: PushedRow): Promise<void> {
+  const [currentRow = row] = await selectRows(tx, entity, [row.id]);
+  const table = ENTITY_TABLES[entity];
+  await tx.update(table).set({ pendingGroups: null }).where(eq(table.id, row.id));
+
+  if (row.isOnServer) {
+    await saveRejectedText(tx, currentRow);
+  } else if (entity === 'photo') {
+    await tx
+      .update(photos)
+      .set({ uploadState: 'failed', nextUploadAt: null })
+      .where(eq(photos.id, row.id));
+  } else {
+    await tx
+      .insert(pendingRemovals)
+      .values({ id: row.id, entity, isPurged: false })
+      .onConflictDoNothing();
+  }
+}
+
+async function clampTimestamps(
+  tx: Transaction,
+  { entity, row }: PushedRow,
+  serverTime: string,
+): Promise<void> {
+  const clampTime = (time: string): string => (time > serverTime ? serverTime : time);
+  const rows = await selectRows(tx, entity, [row.id]);
+  for (const currentRow of rows) {
+    currentRow.createdAt = clampTime(currentRow.createdAt);
+    for (const [group, updatedAt] of Object.entries(currentRow.groupTimestamps)) {
+      currentRow.groupTimestamps[group] = clampTime(updatedAt);
+    }
+  }
+  await storeRows(tx, entity, rows, 'replace');
+}
+
+export async function applyPushResults(
+  tx: Transaction,
+  pushedRows: PushedRow[],
+  { results, serverTime }: ApiSchemas['PushResponse'],
+): Promise<void> {
+  const statuses = new Map(results.map(({ id, status }) => [id, status]));
+  // A child of a skewed row is refused only because its parent is missing, so it is sent again.
+  const hasClockSkew = results.some(({ status }) => status === 'clock_skew');
+
+  const acceptedRows: PushedRow[] = [];
+  for (const pushed of pushedRows) {
+    const status = statuses.get(pushed.row.id);
+    if (status === 'ok') {
+      acceptedRows.push(pushed);
+    } else if (status === 'clock_skew') {
+      await clampTimestamps(tx, pushed, serverTime);
+    } else if (!hasClockSkew) {
+      await rejectRow(tx, pushed);
+    }
+  }
+  await clearMarkers(tx, acceptedRows);
+}

@@ -1,0 +1,105 @@
+import { and, eq, isNotNull, isNull, notExists, or } from 'drizzle-orm';
+
+import {
+  type Entity,
+  isInList,
+  pendingRemovals,
+  photos,
+  storeRows,
+  type Transaction,
+  type Tree,
+  trees,
+  type Visit,
+  visits,
+} from '@/lib/db';
+
+import { deleteRows, deleteTreeSettings } from './deleteRecords';
+
+const UNSYNCED = { pendingGroups: null, isOnServer: false };
+
+interface RemovedVisit {
+  visit: Visit;
+  tree: Tree | null;
+  isPurged: boolean;
+  /** The server never received one of its photos, or its latest edit. */
+  hasLocalContent: boolean;
+}
+
+/** The user's own visits outlive a removal, except those that the user deleted. */
+function shouldKeepVisit(removed: RemovedVisit, userId: string): boolean {
+  const { visit, tree, isPurged, hasLocalContent } = removed;
+  if (visit.authorId !== userId || visit.deletedAt !== null || tree === null) {
+    return false;
+  }
+  const wasDeletedByUser = isPurged && tree.ownerId === userId;
+  return !wasDeletedByUser || (hasLocalContent && tree.deletedAt === null);
+}
+
+/** Moves visits whose tree remains in the diary into a hidden copy of that tree. */
+async function moveToDetachedCopy(tx: Transaction, visitId: string, tree: Tree): Promise<void> {
+  const id = `detached-${tree.id}`;
+  const copy = { ...tree, ...UNSYNCED, id, isDetached: true, deletedAt: null };
+  await storeRows(tx, 'tree', [copy], 'replace');
+  await tx.update(visits).set({ treeId: id }).where(eq(visits.id, visitId));
+}
+
+/**
+ * Applies the removals of a complete pull, when a visit's final tree is known. Trees that still
+ * hold the user's own visits stay as detached trees. Returns the files to delete after the commit.
+ */
+export async function applyRemovals(tx: Transaction, userId: string): Promise<string[]> {
+  const removals = await tx.delete(pendingRemovals).returning();
+  if (removals.length === 0) {
+    return [];
+  }
+  const getIds = (entity: Entity): string[] =>
+    removals.filter((removal) => removal.entity === entity).map((removal) => removal.id);
+  const purgedIds = new Set(removals.filter(({ isPurged }) => isPurged).map(({ id }) => id));
+  const treeIds = getIds('tree');
+
+  const localOnlyPhotos = await tx
+    .select({ id: photos.id, visitId: photos.visitId })
+    .from(photos)
+    .where(and(isNull(photos.remoteKey), isNotNull(photos.localPath), isNull(photos.deletedAt)));
+  const localOnlyVisitIds = new Set(localOnlyPhotos.map((photo) => photo.visitId));
+  const removedVisits = await tx
+    .select({ visit: visits, tree: trees })
+    .from(visits)
+    .leftJoin(trees, eq(trees.id, visits.treeId))
+    .where(or(isInList(visits.id, getIds('visit')), isInList(visits.treeId, treeIds)));
+
+  const keptVisitIds: string[] = [];
+  const deletedVisitIds: string[] = [];
+  for (const { visit, tree } of removedVisits) {
+    const isPurged = purgedIds.has(visit.id) || purgedIds.has(visit.treeId);
+    const hasLocalContent = localOnlyVisitIds.has(visit.id) || visit.pendingGroups !== null;
+    if (!shouldKeepVisit({ visit, tree, isPurged, hasLocalContent }, userId)) {
+      deletedVisitIds.push(visit.id);
+      continue;
+    }
+    keptVisitIds.push(visit.id);
+    if (tree !== null && !tree.isDetached && !treeIds.includes(tree.id)) {
+      await moveToDetachedCopy(tx, visit.id, tree);
+    }
+  }
+
+  await tx.update(visits).set(UNSYNCED).where(isInList(visits.id, keptVisitIds));
+  const keptPhotos = await tx
+    .update(photos)
+    .set(UNSYNCED)
+    .where(isInList(photos.visitId, keptVisitIds))
+    .returning({ id: photos.id });
+  await tx
+    .update(trees)
+    .set({ ...UNSYNCED, isDetached: true, deletedAt: null })
+    .where(isInList(trees.id, treeIds));
+  await deleteTreeSettings(tx, treeIds);
+
+  const keptPhotoIds = new Set([...keptPhotos, ...localOnlyPhotos].map((photo) => photo.id));
+  const photoIds = getIds('photo').filter((id) => !keptPhotoIds.has(id));
+  const unusedPaths = await deleteRows(tx, { visitIds: deletedVisitIds, photoIds });
+
+  const treeVisits = tx.select({ id: visits.id }).from(visits).where(eq(visits.treeId, trees.id));
+  await tx.delete(trees).where(and(eq(trees.isDetached, true), notExists(treeVisits)));
+  return unusedPaths;
+}

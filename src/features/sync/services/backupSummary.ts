@@ -1,0 +1,54 @@
+import { and, count, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { ENTITY_TABLES, photos, queuedRequests } from '@/lib/db';
+import type { Diary } from '@/lib/diary';
+
+import { readSyncState } from './syncState';
+import { isLocalOnlyPhoto } from './uploadPhotos';
+
+export interface BackupSummary {
+  /** `null` until the first complete pull. */
+  lastPulledAt: string | null;
+  /** Trees, visits, photo edits and queued requests that the server has not acknowledged. */
+  pendingChangeCount: number;
+  photoCount: number;
+  /** Photos whose only copy is on this device. It includes `unsendablePhotoCount`. */
+  localOnlyPhotoCount: number;
+  unsendablePhotoCount: number;
+  missingThumbnailCount: number;
+  missingOriginalCount: number;
+}
+
+async function countRows(diary: Diary, table: SQLiteTable, where?: SQL): Promise<number> {
+  const row = await diary.database.read
+    .select({ rowCount: count() })
+    .from(table)
+    .where(where)
+    .get();
+  return row?.rowCount ?? 0;
+}
+
+export async function countPendingChanges(diary: Diary): Promise<number> {
+  let pendingCount = await countRows(diary, queuedRequests);
+  for (const table of Object.values(ENTITY_TABLES)) {
+    pendingCount += await countRows(diary, table, isNotNull(table.pendingGroups));
+  }
+  return pendingCount;
+}
+
+export async function getBackupSummary(diary: Diary): Promise<BackupSummary> {
+  const countPhotos = (...conditions: (SQL | undefined)[]): Promise<number> =>
+    countRows(diary, photos, and(...conditions));
+  const hasFailedPermanently = and(eq(photos.uploadState, 'failed'), isNull(photos.nextUploadAt));
+  const isUploaded = isNotNull(photos.remoteKey);
+  return {
+    lastPulledAt: (await readSyncState(diary.database.read)).lastPulledAt,
+    pendingChangeCount: await countPendingChanges(diary),
+    photoCount: await countPhotos(),
+    localOnlyPhotoCount: await countPhotos(isLocalOnlyPhoto),
+    unsendablePhotoCount: await countPhotos(isLocalOnlyPhoto, hasFailedPermanently),
+    missingThumbnailCount: await countPhotos(isUploaded, isNull(photos.thumbnailPath)),
+    missingOriginalCount: await countPhotos(isUploaded, isNull(photos.localPath)),
+  };
+}

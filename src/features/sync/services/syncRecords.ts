@@ -1,0 +1,42 @@
+import { and, eq, inArray, not } from 'drizzle-orm';
+
+import { ApiError } from '@/lib/api';
+import { trees, visits } from '@/lib/db';
+import type { Diary } from '@/lib/diary';
+
+import { markTreesPending, markVisitsPending } from './pendingMarkers';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { sendQueuedRequests } from './queuedRequests';
+import type { SyncContext } from './syncContext';
+import { writeSyncState } from './syncState';
+
+/** The server was restored from a backup, so it may lack anything that it had acknowledged. */
+async function resetSyncState({ database, userId }: Diary): Promise<void> {
+  await database.write(async (tx) => {
+    const isAttached = not(trees.isDetached);
+    const attachedTreeIds = tx.select({ id: trees.id }).from(trees).where(isAttached);
+    await markTreesPending(tx, and(eq(trees.ownerId, userId), isAttached));
+    await markVisitsPending(tx, userId, inArray(visits.treeId, attachedTreeIds));
+    await writeSyncState(tx, { cursor: null, lastCommitId: null });
+  });
+}
+
+async function exchangeRecords(context: SyncContext): Promise<void> {
+  await sendQueuedRequests(context);
+  await pushChanges(context);
+  await pullChanges(context);
+}
+
+/** Pushes and pulls rows, but no files. Stopping it at any point loses nothing. */
+export async function syncRecords(context: SyncContext): Promise<void> {
+  try {
+    await exchangeRecords(context);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'reset_required')) {
+      throw error;
+    }
+    await resetSyncState(context.diary);
+    await exchangeRecords(context);
+  }
+}
