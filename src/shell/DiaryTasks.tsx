@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useAutomaticSync } from '@/features/sync';
+
 /** The work that runs while a diary is open. It restarts when the account changes. */
 export function DiaryTasks(): ReactElement {
+  useAutomaticSync();
   return <></>;
 }
