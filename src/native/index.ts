@@ -9,6 +9,7 @@ import { crypto } from './crypto';
 import { documentPicker } from './documentPicker';
 import { createFileSystem } from './fileSystem';
 import { fileTransfer } from './fileTransfer';
+import { GoogleMap } from './GoogleMap';
 import { imageProcessor } from './imageProcessor';
 import { preferenceStore, secureStore } from './keyValueStores';
 import { createLocationSource } from './location';
@@ -51,5 +52,6 @@ export function createNativePlatform(): Platform {
     sqlDriver,
     CameraView: NativeCameraView,
     DatePicker: NativeDatePicker,
+    GoogleMap: settings.hasGoogleMapsKey ? GoogleMap : null,
   };
 }
