@@ -25,7 +25,9 @@ export async function renderApp(
     wrapper: ({ children }) => <PlatformContext value={platform}>{children}</PlatformContext>,
   });
   // renderRouter turns on fake timers, under which a query times out before file I/O finishes.
-  act(() => jest.runOnlyPendingTimers());
-  jest.useRealTimers();
+  await act(async () => {
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+  });
   return screen;
 }

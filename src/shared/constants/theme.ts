@@ -85,6 +85,17 @@ export const seasonColors = {
   autumn: '#D08A36',
 } as const;
 
+/** The onboarding illustration. `foliage` runs from shade to light. */
+export const illustrationColors = {
+  bark: '#4A3B2F',
+  seasons: {
+    spring: { sky: '#D8E8EC', sun: '#FFF8E3', hill: '#B9D3A0', ground: '#93BA74', foliage: ['#CF8497', '#E8B1BE', '#FAE0E4'] },
+    summer: { sky: '#BBDCEA', sun: '#FFF3C4', hill: '#9CC283', ground: '#6FA35C', foliage: ['#3B6B42', '#5E9455', '#8DB96E'] },
+    autumn: { sky: '#F5E0BF', sun: '#FFF6E0', hill: '#D5BC80', ground: '#B39A58', foliage: ['#A9501F', '#D08A36', '#EDB857'] },
+    winter: { sky: '#B4C7D3', sun: '#E9F0F3', hill: '#DCE6EB', ground: '#F7FAFB', foliage: [] },
+  },
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 40 } as const;
 export const radii = { small: 10, control: 14, card: 20, sheet: 28, pill: 999 } as const;
 export const sizes = { touchTarget: 44, button: 52, icon: 20, iconStroke: 1.9 } as const;

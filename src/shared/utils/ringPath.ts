@@ -1,4 +1,4 @@
-const POINT_COUNT = 72;
+const POINT_COUNT = 120;
 
 /** Returns the radius of an uneven growth ring at `angleRad`. Neighbouring rings never cross. */
 export function getRingRadius(meanRadius: number, ringIndex: number, angleRad: number): number {

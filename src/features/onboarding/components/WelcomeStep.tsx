@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button, Icon, Screen, Text } from '@/shared/components';
+import { onboardingStrings } from '@/shared/constants/strings/onboarding';
+import { spacing } from '@/shared/constants/theme';
+
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+const FACTS = [
+  { icon: Lock, text: onboardingStrings.privacy },
+  { icon: Smartphone, text: onboardingStrings.offline },
+];
+/** The height that the text and the buttons need, at the default text size. */
+const RESERVED_HEIGHT = 440;
+const MIN_ILLUSTRATION_SIZE = 170;
+
+export interface WelcomeStepProps {
+  onStart: () => void;
+}
+
+export function WelcomeStep({ onStart }: WelcomeStepProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const availableSize = Math.min(width - spacing.xl, height - RESERVED_HEIGHT);
+  return (
+    <Screen footer={<Button label={onboardingStrings.start} onPress={onStart} />}>
+      <View style={styles.illustration}>
+        <WelcomeIllustration size={Math.max(availableSize, MIN_ILLUSTRATION_SIZE)} />
+      </View>
+      <Text role="heading" variant="display">
+        {onboardingStrings.headline}
+      </Text>
+      {FACTS.map(({ icon, text }) => (
+        <View key={text} style={styles.fact}>
+          <Icon icon={icon} color="textSecondary" />
+          <Text color="textSecondary" style={styles.factText}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  factText: { flex: 1 },
+});
