@@ -1,2 +1,3 @@
 export * from './core';
 export { PhotoImage } from './components/PhotoImage';
+export { OrphanedFileCleanup } from './components/OrphanedFileCleanup';

@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
+import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Photo } from '@/lib/db';
 import { useDiary } from '@/lib/diary/hooks';
-
-const FADE_DURATION_MS = 180;
+import { Icon } from '@/shared/components';
+import { durationsMs } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
 
 export interface PhotoImageProps {
   /** `null` shows the placeholder. So does a photo whose files have not been downloaded. */
@@ -34,6 +36,7 @@ export function PhotoImage({
   onLoadEnd,
 }: PhotoImageProps): ReactElement {
   const { files } = useDiary();
+  const { colors } = useTheme();
   const isReducedMotion = useReducedMotion();
   const thumbnailPath = photo?.thumbnailPath ?? null;
   const fullPath = photo?.localPath ?? null;
@@ -42,12 +45,12 @@ export function PhotoImage({
 
   return (
     <View
-      style={[styles.frame, style]}
+      style={[styles.frame, contentFit === 'cover' && { backgroundColor: colors.surfaceMuted }, style]}
       accessible={accessibilityLabel !== undefined}
       role={accessibilityLabel === undefined ? undefined : 'img'}
       aria-label={accessibilityLabel}
     >
-      {path !== null && (
+      {path === null ? (<Icon icon={TreeDeciduous} color="ring" size={28} />) : (
         <Image
           source={files.getUri(path)}
           placeholder={hasPreview ? files.getUri(thumbnailPath) : undefined}
@@ -55,7 +58,7 @@ export function PhotoImage({
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           cachePolicy={variant === 'full' ? 'none' : 'memory'}
-          transition={isAnimated && !isReducedMotion ? FADE_DURATION_MS : 0}
+          transition={isAnimated && !isReducedMotion ? durationsMs.short : 0}
           onDisplay={onLoadEnd}
           onError={onLoadEnd}
           alt=""

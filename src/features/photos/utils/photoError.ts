@@ -1,21 +1,14 @@
 import { photoStrings } from '@/shared/constants/strings/photos';
+import { UserFacingError } from '@/shared/utils/errors';
 
-export type PhotoProblem = keyof typeof photoStrings.problems;
+type PhotoProblem = keyof typeof photoStrings.problems;
 
-/** A photo was refused for a reason that the user can understand. */
-export class PhotoError extends Error {
+/** A photo was refused, for the reason that `message` gives to the user. */
+export class PhotoError extends UserFacingError {
   readonly problem: PhotoProblem;
 
   constructor(problem: PhotoProblem, options?: ErrorOptions) {
-    super(`Photo refused: ${problem}`, options);
-    this.name = 'PhotoError';
+    super(photoStrings.problems[problem], options);
     this.problem = problem;
   }
-}
-
-/** Returns the text to show for any rejection of `storePhoto` or `readPhotoSource`. */
-export function getPhotoErrorMessage(error: unknown): string {
-  return error instanceof PhotoError
-    ? photoStrings.problems[error.problem]
-    : photoStrings.unexpectedProblem;
 }

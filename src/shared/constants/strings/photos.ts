@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../limits';
+import { commonStrings } from './common';
 
 export const photoStrings = {
   problems: {
@@ -9,7 +10,6 @@ export const photoStrings = {
     undecodable: 'This file is damaged, or isn’t a kind of photo that this phone can read.',
     tooManyBytes: `This photo is larger than ${MAX_PHOTO_BYTES / 1_000_000} MB.`,
     tooManyPixels: `This photo has more than ${MAX_PHOTO_PIXELS / 1_000_000} megapixels.`,
-    diskFull: 'Your phone is out of storage. Free up some space and try again.',
+    diskFull: commonStrings.diskFullError,
   },
-  unexpectedProblem: 'This photo couldn’t be saved. Please try again.',
 };
