@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { OrphanedFileCleanup } from '@/features/photos';
+
 import { useAutomaticSync } from '@/features/sync';
 
 /** The work that runs while a diary is open. It restarts when the account changes. */
 export function DiaryTasks(): ReactElement {
   useAutomaticSync();
-  return <></>;
+  return (
+    <>
+      <OrphanedFileCleanup />
+    </>
+  );
 }

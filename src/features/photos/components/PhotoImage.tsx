@@ -45,12 +45,18 @@ export function PhotoImage({
 
   return (
     <View
-      style={[styles.frame, contentFit === 'cover' && { backgroundColor: colors.surfaceMuted }, style]}
+      style={[
+        styles.frame,
+        contentFit === 'cover' && { backgroundColor: colors.surfaceMuted },
+        style,
+      ]}
       accessible={accessibilityLabel !== undefined}
       role={accessibilityLabel === undefined ? undefined : 'img'}
       aria-label={accessibilityLabel}
     >
-      {path === null ? (<Icon icon={TreeDeciduous} color="ring" size={28} />) : (
+      {path === null ? (
+        <Icon icon={TreeDeciduous} color="ring" size={28} />
+      ) : (
         <Image
           source={files.getUri(path)}
           placeholder={hasPreview ? files.getUri(thumbnailPath) : undefined}
