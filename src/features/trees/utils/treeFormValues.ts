@@ -70,7 +70,7 @@ export function getDraftFormValues(draft: Draft, reminderDays: number | null): T
     name: '',
     species: '',
     taxonId: null,
-    storyNote: '',
+    storyNote: draft.note,
     location,
     placeName: getDefaultPlaceName(location),
     reminderDays,

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Memorial } from '@/lib/db';
+import { Card, Text } from '@/shared/components';
+import { treeStrings } from '@/shared/constants/strings/trees';
+import { spacing } from '@/shared/constants/theme';
+
+import { formatLifespan } from '../utils/memorialDates';
+
+export interface MemorialCardProps {
+  memorial: Memorial;
+}
+
+export function MemorialCard({ memorial }: MemorialCardProps): ReactElement {
+  const lifespan = formatLifespan(memorial);
+  return (
+    <Card accessible style={styles.card}>
+      <Text variant="overline" color="textSecondary" align="center">
+        {treeStrings.page.inMemoryOf}
+      </Text>
+      <Text variant="title" align="center">
+        {memorial.personName}
+      </Text>
+      {lifespan !== null && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {lifespan}
+        </Text>
+      )}
+      {memorial.dedication !== '' && (
+        <Text variant="italic" align="center" style={styles.dedication}>
+          {memorial.dedication}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingHorizontal: spacing.xxl },
+  dedication: { marginTop: 6, fontSize: 17, lineHeight: 23 },
+});

@@ -1,0 +1,60 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tree } from '@/lib/db';
+import { Icon, Text } from '@/shared/components';
+import { treeStrings } from '@/shared/constants/strings/trees';
+import { spacing } from '@/shared/constants/theme';
+
+import { getDefaultPlaceName } from '../utils/placeName';
+
+const strings = treeStrings.page;
+/** A longer name is set smaller, so that it leaves room for the rest of the page. */
+const MAX_DISPLAY_NAME_LENGTH = 32;
+
+export interface TreeHeadingProps {
+  tree: Tree;
+}
+
+export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
+  const { name, species, placeName, privacy } = tree;
+  const isLongName = name.length > MAX_DISPLAY_NAME_LENGTH;
+  const place = placeName === getDefaultPlaceName(tree) ? strings.near(placeName) : placeName;
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant={isLongName ? 'title' : 'display'} style={styles.name}>
+          {name}
+        </Text>
+        <View style={[styles.privacy, !isLongName && styles.privacyBesideDisplay]}>
+          <Icon icon={privacy === 'private' ? Lock : Globe} color="textSecondary" size={14} />
+          <Text variant="caption" color="textSecondary">
+            {strings.privacy[privacy]}
+          </Text>
+        </View>
+      </View>
+      {(species !== null || place !== null) && (
+        <Text color="textSecondary">
+          <Text variant="italic" color="textSecondary">
+            {species}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {species !== null && place !== null && '\u2002·\u2002'}
+            {place}
+          </Text>
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  name: { flex: 1 },
+  privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
+  privacyBesideDisplay: { marginTop: 10 },
+});

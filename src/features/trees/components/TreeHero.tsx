@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+} from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { PhotoImage } from '@/features/photos';
+import type { Photo } from '@/lib/db';
+import { treeStrings } from '@/shared/constants/strings/trees';
+import { themes } from '@/shared/constants/theme';
+
+const HEIGHT_TO_WIDTH = 1.08;
+const MAX_SCREEN_FRACTION = 0.52;
+const PARALLAX_FACTOR = 0.3;
+/** The shade keeps the light status bar legible over a bright sky. */
+const SHADE_HEIGHT = 120;
+const SHADE_COLOR = themes.immersive.colors.background;
+
+export function useHeroHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.round(Math.min(width * HEIGHT_TO_WIDTH, height * MAX_SCREEN_FRACTION));
+}
+
+export interface TreeHeroProps {
+  cover: Photo | null;
+  scrollY: SharedValue<number>;
+}
+
+/** The latest photo. It stretches on overscroll, and lags behind the page as that scrolls. */
+export function TreeHero({ cover, scrollY }: TreeHeroProps): ReactElement {
+  const height = useHeroHeight();
+  const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
+  const animatedStyle = useAnimatedStyle(() => {
+    const offset = Math.min(scrollY.get(), height);
+    return offset < 0
+      ? { transform: [{ translateY: offset / 2 }, { scale: 1 - offset / height }] }
+      : { transform: [{ translateY: offset * parallaxFactor }, { scale: 1 }] };
+  });
+
+  return (
+    <Animated.View style={[{ height }, animatedStyle]}>
+      <PhotoImage photo={cover} variant="full" style={StyleSheet.absoluteFill} />
+      {cover !== null && (
+        <Pressable
+          role="button"
+          aria-label={treeStrings.page.openCover}
+          onPress={() => router.push(`/visit/${cover.visitId}`)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Svg width="100%" height={SHADE_HEIGHT}>
+            <Defs>
+              <LinearGradient id="heroShade" x1="0" y1="0" x2="0" y2="1">
+                <Stop offset="0" stopColor={SHADE_COLOR} stopOpacity={0.5} />
+                <Stop offset="1" stopColor={SHADE_COLOR} stopOpacity={0} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill="url(#heroShade)" />
+          </Svg>
+        </Pressable>
+      )}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TimelineRow, type TimelineVisit, useVisitMenu } from '@/features/visits';
+import type { DiaryPages } from '@/lib/diary/useDiaryPages';
+import { Button } from '@/shared/components';
+import { treeStrings } from '@/shared/constants/strings/trees';
+import { shadows, sizes, spacing } from '@/shared/constants/theme';
+import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
+import { useTheme } from '@/shared/hooks/useTheme';
+
+import { useScrollToVisit } from '../hooks/useScrollToVisit';
+import type { TreeSummary } from '../services/treeSummaries';
+import { TreeHero } from './TreeHero';
+import { TreeMenu } from './TreeMenu';
+import { TreeOverview } from './TreeOverview';
+import type { TreePageSlots } from './treePageSlots';
+import { TreeTopBar, useTopBarHeight } from './TreeTopBar';
+
+const AnimatedTimeline = Animated.createAnimatedComponent(FlashList<TimelineVisit>);
+
+export interface TreePageProps {
+  summary: TreeSummary;
+  visitDays: string[];
+  timeline: DiaryPages<TimelineVisit>;
+  visitId: string | undefined;
+  slots: TreePageSlots;
+}
+
+export function TreePage({
+  summary,
+  visitDays,
+  timeline,
+  visitId,
+  slots,
+}: TreePageProps): ReactElement {
+  const { tree, cover, visitCount } = summary;
+  const { colors } = useTheme();
+  const buttonBottom = useSafeAreaInsets().bottom + spacing.md;
+  const topBarHeight = useTopBarHeight();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const visitMenu = useVisitMenu({ tree, getExtraActions: slots.getVisitMenuActions });
+  const refreshControl = useRefreshControl(slots.onRefresh, topBarHeight);
+  const scrollToVisitProps = useScrollToVisit(timeline, visitId, topBarHeight);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+
+  return (
+    <View style={[styles.page, { backgroundColor: colors.background }]}>
+      <TreeTopBar
+        title={tree.name}
+        hasCover={cover !== null}
+        scrollY={scrollY}
+        onOpenMenu={() => setIsMenuOpen(true)}
+      />
+      <AnimatedTimeline
+        {...scrollToVisitProps}
+        data={timeline.data}
+        keyExtractor={({ visit }) => visit.id}
+        renderItem={({ item, index }) => (
+          <TimelineRow
+            entry={item}
+            previousEntry={timeline.data?.[index - 1]}
+            lat={tree.lat}
+            status={slots.renderVisitStatus?.(item)}
+            onOpenMenu={visitMenu.getOpenHandler({ entry: item })}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <TreeHero cover={cover} scrollY={scrollY} />
+            <TreeOverview
+              summary={summary}
+              visitDays={visitDays}
+              actions={slots.actions}
+              renderSection={slots.renderSection}
+            />
+          </>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        onEndReached={timeline.loadNextPage}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingBottom: buttonBottom + sizes.button + spacing.xl }}
+      />
+      <Button
+        label={visitCount > 0 ? treeStrings.page.revisit : treeStrings.page.takePhoto}
+        icon={Camera}
+        onPress={() => router.push(`/tree/${tree.id}/revisit`)}
+        style={[styles.revisitButton, { bottom: buttonBottom }]}
+      />
+      <TreeMenu
+        summary={summary}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        getMenuActions={slots.getMenuActions}
+        renderDeleteContent={slots.renderDeleteContent}
+      />
+      {visitMenu.sheets}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  revisitButton: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDiary } from '@/lib/diary/hooks';
+import { Avatar, Text } from '@/shared/components';
+import { commonStrings } from '@/shared/constants/strings/common';
+import { visitStrings } from '@/shared/constants/strings/visits';
+
+import type { TimelineVisit } from '../services/timeline';
+
+export interface VisitAuthorProps {
+  entry: TimelineVisit;
+}
+
+export function VisitAuthor({ entry: { visit, author } }: VisitAuthorProps): ReactElement {
+  const { userId } = useDiary();
+  const name =
+    visit.authorId === userId
+      ? commonStrings.you
+      : (author?.displayName ?? visitStrings.unknownAuthor);
+  return (
+    <View style={styles.row}>
+      <Avatar name={author?.displayName ?? name} imageUrl={author?.avatarUrl} size={22} />
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+});
