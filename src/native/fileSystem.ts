@@ -17,6 +17,11 @@ function openWriter(file: File): FileWriter {
   const handle = file.open(FileMode.WriteOnly);
   return {
     append: async (bytes) => handle.writeBytes(bytes),
+    async overwrite(offset, bytes) {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+      handle.offset = handle.size;
+    },
     close: async () => handle.close(),
   };
 }

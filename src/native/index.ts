@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 
+import { createMediaWorker } from '@/lib/mediaWorker/createMediaWorker';
 import type { Platform } from '@/lib/platform';
 
 import { readAppSettings } from './appSettings';
@@ -23,6 +24,7 @@ import { photoLibrary } from './photoLibrary';
 import { shareSheet } from './shareSheet';
 import { createSpeciesSource } from './speciesSource';
 import { sqlDriver } from './sqlDriver';
+import { WebViewHiddenPage } from './WebViewHiddenPage';
 
 const SPECIES_API_URL = 'https://api.inaturalist.org';
 
@@ -30,6 +32,7 @@ export function createNativePlatform(): Platform {
   const settings = readAppSettings();
   const crashReporter = createCrashReporter(settings.sentryDsn);
   return {
+    ...createMediaWorker(WebViewHiddenPage),
     apiUrl: settings.apiUrl,
     backgroundTask: createBackgroundTask(crashReporter),
     clock: { getNow: () => new Date() },

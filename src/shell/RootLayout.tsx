@@ -14,7 +14,7 @@ import { RootNavigator } from './RootNavigator';
 import { ThemeProvider } from './ThemeProvider';
 
 export function RootLayout(): ReactElement {
-  const { crashReporter } = usePlatform();
+  const { crashReporter, MediaWorkerHost } = usePlatform();
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
@@ -29,6 +29,7 @@ export function RootLayout(): ReactElement {
               </LaunchGate>
             </CrashBoundary>
             <ToastHost />
+            <MediaWorkerHost />
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -5,6 +5,7 @@ import type { DevicePosition, OrientationSample, Platform } from '@/lib/platform
 
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { createFakeNetwork, createFakeNotifier, createFakeSensor } from './fakeEventSources';
+import { createStubVideoEncoder, sharpPhotoAligner } from './fakeMedia';
 import {
   createFakeClock,
   createFakeKeyValueStore,
@@ -39,12 +40,15 @@ function createDefaultPlatform(directory: string) {
     notifier: createFakeNotifier(),
     orientationSensor: createFakeSensor<OrientationSample>(),
     permissions: createFakePermissions(),
+    photoAligner: sharpPhotoAligner,
     photoLibrary: createFakePhotoLibrary(path.join(directory, 'gallery')),
     preferenceStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
     shareSheet: createFakeShareSheet(path.join(directory, 'shared')),
     speciesSource: { suggest: async () => [] },
     sqlDriver: createNodeSqlDriver(directory),
+    videoEncoder: createStubVideoEncoder(),
+    MediaWorkerHost: () => null,
     CameraView: () => null,
     DatePicker: () => null,
     GoogleMap: null,

@@ -35,6 +35,8 @@ function createStore(root: string, assertFreeSpace: () => void): FileStore {
           assertFreeSpace();
           fs.appendFileSync(descriptor, bytes);
         },
+        overwrite: async (offset, bytes) =>
+          void fs.writeSync(descriptor, bytes, 0, bytes.length, offset),
         close: async () => fs.closeSync(descriptor),
       };
     },

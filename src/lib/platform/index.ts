@@ -11,6 +11,7 @@ export type * from './imageProcessor';
 export type * from './keyValueStore';
 export type * from './location';
 export type * from './map';
+export type * from './media';
 export type * from './network';
 export type * from './notifier';
 export type * from './orientationSensor';

@@ -13,6 +13,7 @@ import type { ImageProcessor } from './imageProcessor';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationSource } from './location';
 import type { GoogleMapProps } from './map';
+import type { PhotoAligner, VideoEncoder } from './media';
 import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { OrientationSensor } from './orientationSensor';
@@ -39,12 +40,16 @@ export interface Platform {
   notifier: Notifier;
   orientationSensor: OrientationSensor;
   permissions: Permissions;
+  photoAligner: PhotoAligner;
   photoLibrary: PhotoLibrary;
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   shareSheet: ShareSheet;
   speciesSource: SpeciesSource;
   sqlDriver: SqlDriver;
+  videoEncoder: VideoEncoder;
+  /** Must be mounted for `photoAligner` and `videoEncoder` to work. */
+  MediaWorkerHost: ComponentType;
   CameraView: ComponentType<CameraViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** `null` in a build without a Google Maps key. */
