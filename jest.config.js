@@ -17,6 +17,8 @@ module.exports = {
       roots,
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
+      // Looking a global up in Jest's sandbox makes pixel loops ten times slower.
+      sandboxInjectedGlobals: ['Math'],
       moduleNameMapper,
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}|expo)/)`],
     },
