@@ -1,7 +1,8 @@
-import type { Memorial } from '@/lib/db';
+import type { Memorial, reminders } from '@/lib/db';
 import type { NotificationPayload } from '@/lib/platform';
 
-export type ReminderKind = 'interval' | 'remembrance';
+export type Reminder = typeof reminders.$inferSelect;
+export type ReminderKind = Reminder['kind'];
 
 /** What the schedule needs to know about one live tree. */
 export interface ReminderTree {

@@ -5,7 +5,7 @@ import { isInList, isLiveTree, reminders, selectLastVisitId, trees, visits } fro
 import type { Diary } from '@/lib/diary';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
-import type { ReminderKind, ReminderTree } from '../types';
+import type { Reminder, ReminderKind, ReminderTree } from '../types';
 import {
   getIntervalFireAt,
   getNextIntervalDayOffset,
@@ -13,8 +13,6 @@ import {
 } from '../utils/fireTimes';
 
 const MAX_ROWS_PER_INSERT = 250;
-
-export type Reminder = typeof reminders.$inferSelect;
 
 export function listTreeReminders(diary: Diary, treeId: string): Promise<Reminder[]> {
   return diary.database.read

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/shared/components';
+import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
+
+export interface HintPillProps {
+  icon: LucideIcon;
+  label: string;
+  isSuccess?: boolean;
+}
+
+export function HintPill({ icon, label, isSuccess = false }: HintPillProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isSuccess ? 'onPrimary' : 'onPhoto';
+  return (
+    <View
+      role="status"
+      style={[styles.pill, { backgroundColor: isSuccess ? colors.success : colors.scrim }]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="bodyStrong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 18,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
+  },
+  label: { flexShrink: 1, fontSize: 17, fontVariant: ['tabular-nums'] },
+});

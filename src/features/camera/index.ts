@@ -1,0 +1,2 @@
+export { NewTreeCameraScreen } from './screens/NewTreeCameraScreen';
+export { RevisitScreen } from './screens/RevisitScreen';

@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+import { noteSchema } from '@/features/visits/core';
+
+export const revisitFormSchema = z.object({ note: noteSchema });

@@ -1,0 +1,82 @@
+import fs from 'node:fs';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestDiary, createTestTree, type TestDiary } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+
+const MEMORIAL = {
+  personName: 'Dad',
+  bornDate: null,
+  diedDate: null,
+  dedication: '',
+  remembranceDay: '01-31',
+};
+
+let diary: TestDiary;
+let treeId: string;
+
+beforeEach(async () => {
+  diary = await createTestDiary();
+  treeId = await createTestTree(diary, { memorial: MEMORIAL });
+});
+
+async function openReminderSheet() {
+  await renderApp(diary.platform, `/tree/${treeId}`);
+  fireEvent.press(await screen.findByRole('button', { name: /Reminders/ }));
+}
+
+function waitForAlertCount(expectedCount: number) {
+  return waitFor(() => expect(diary.platform.notifier.scheduled.size).toBe(expectedCount));
+}
+
+it('shows the date of the next alert on the Tree Page', async () => {
+  await renderApp(diary.platform, `/tree/${treeId}`);
+
+  expect(await screen.findByText('Next on Jan 31')).toBeOnTheScreen();
+});
+
+it('cancels the alerts of a muted reminder', async () => {
+  await openReminderSheet();
+  await waitForAlertCount(2);
+
+  fireEvent(screen.getByLabelText('Remembrance day'), 'valueChange', false);
+
+  await waitForAlertCount(0);
+});
+
+it('schedules the alerts once notifications are allowed', async () => {
+  diary.platform.permissions.statuses.notifications = 'requestable';
+  await openReminderSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+
+  await waitForAlertCount(2);
+});
+
+it('leads to the settings when notifications are denied', async () => {
+  diary.platform.permissions.statuses.notifications = 'denied';
+  await openReminderSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+
+  expect(diary.platform.permissions.openSettingsCount).toBe(1);
+});
+
+it('shares the remembrance day as a calendar file', async () => {
+  const { sharedFiles } = diary.platform.shareSheet;
+  await openReminderSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: /Add to calendar/ }));
+
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  expect(fs.readFileSync(sharedFiles[0].path, 'utf8')).toContain('SUMMARY:Remembering Dad\r\n');
+});
+
+it('opens the route of the tap that launched the app', async () => {
+  diary.platform.notifier.tap(`/tree/${treeId}/revisit`);
+
+  await renderApp(diary.platform, '/trees');
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export { TreeReminders } from './components/TreeReminders';
+export { useReminderSchedule } from './hooks/useReminderSchedule';
+export { useReminderTaps } from './hooks/useReminderTaps';
