@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { OrphanedFileCleanup } from '@/features/photos';
-
+import { useReminderSchedule, useReminderTaps } from '@/features/reminders';
 import { useAutomaticSync } from '@/features/sync';
 
 /** The work that runs while a diary is open. It restarts when the account changes. */
 export function DiaryTasks(): ReactElement {
   useAutomaticSync();
+  useReminderSchedule();
+  useReminderTaps();
   return (
     <>
       <OrphanedFileCleanup />
