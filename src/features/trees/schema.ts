@@ -5,16 +5,18 @@ import { MAX_DEDICATION_LENGTH, MAX_NAME_LENGTH } from '@/shared/constants/limit
 import { treeFormStrings } from '@/shared/constants/strings/treeForm';
 import { createTextSchema } from '@/shared/utils/textSchema';
 
+import { getMonthDay } from './utils/memorialDates';
+
 const { errors } = treeFormStrings;
 const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
 
 export const treeNameSchema = shortTextSchema.min(1, errors.nameMissing);
 
 /** `YYYY`, `YYYY-MM-DD`, or empty if the date is unknown. */
-const memorialDateSchema = z
+export const memorialDateSchema = z
   .string()
   .trim()
-  .regex(/^([1-9]\d{3}(-\d{2}-\d{2})?)?$/, errors.yearInvalid);
+  .refine((date) => /^([1-9]\d{3})?$/.test(date) || getMonthDay(date) !== null, errors.yearInvalid);
 
 /** Compares at the precision that both dates have, so `2019` is not before `2019-05-01`. */
 function isEarlierDate(date: string, otherDate: string): boolean {

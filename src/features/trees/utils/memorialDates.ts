@@ -1,10 +1,22 @@
+import { z } from 'zod';
+
 import type { Memorial } from '@/lib/db';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import { getMonthDay } from './treeFormValues';
+const LEAP_YEAR = 2000;
+const fullDateSchema = z.iso.date();
 
-/** Formats `YYYY` or `YYYY-MM-DD`. */
+/** Returns the `MM-DD` of a full date, and `null` for a year alone or any other text. */
+export function getMonthDay(date: string): string | null {
+  return fullDateSchema.safeParse(date).success ? date.slice('YYYY-'.length) : null;
+}
+
+export function formatMonthDay(monthDay: string): string {
+  return formatLocalDate(`${LEAP_YEAR}-${monthDay}`, 'dayMonthLong');
+}
+
+/** Formats a full date, and returns a year alone as it is. */
 export function formatMemorialDate(date: string): string {
   return getMonthDay(date) === null ? date : formatLocalDate(date, 'long');
 }

@@ -3,16 +3,10 @@ import type { Coordinates } from '@/shared/types/geo';
 
 import { treeFormSchema, type TreeFormValues } from '../schema';
 import type { NewTree } from '../services/insertTree';
+import { getMonthDay } from './memorialDates';
 import { getDefaultPlaceName } from './placeName';
 
 type MemorialValues = TreeFormValues['memorial'];
-
-const YEAR_PREFIX_LENGTH = 'YYYY-'.length;
-
-/** Returns the `MM-DD` of a full date, and `null` for a year alone. */
-export function getMonthDay(date: string): string | null {
-  return date.slice(YEAR_PREFIX_LENGTH) || null;
-}
 
 export function getRemembranceDay({ remembranceDay, diedDate }: MemorialValues): string | null {
   return remembranceDay ?? getMonthDay(diedDate);
@@ -54,7 +48,7 @@ export function getTreeFormValues(tree: Tree): TreeFormValues {
 }
 
 /** Returns the position of the first photo that has one. */
-export function findDraftLocation(draft: Draft): Coordinates | null {
+function findDraftLocation(draft: Draft): Coordinates | null {
   for (const { capture } of draft.photos) {
     if (capture.lat !== null && capture.lng !== null) {
       return { lat: capture.lat, lng: capture.lng };

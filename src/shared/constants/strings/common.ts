@@ -16,6 +16,12 @@ export const commonStrings = {
   loadFailedTitle: 'This didn’t load',
   unknownError: 'Something went wrong. Please try again.',
   diskFullError: 'This phone is out of storage. Free up some space, then try again.',
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   reminderIntervals: {
     off: 'Off',
     weekly: 'Weekly',

@@ -1,4 +1,73 @@
+import { formatCount } from '../../utils/formatNumber';
+
 export const treeFormStrings = {
+  chooser: {
+    title: 'Add a tree',
+    subtitle: 'Every tree begins with a photo.',
+    camera: 'Take a photo',
+    cameraHint: 'For the tree in front of you. Leafback notes the spot and the way you face.',
+    import: 'Import photos',
+    importHint: 'For trees you have met before. Dates and places come from the photos.',
+    privacy: 'Your trees are private unless you share them.',
+  },
+  add: {
+    title: 'New tree',
+    save: 'Save tree',
+    leaveTitle: 'This tree isn’t saved yet',
+    keepDraft: 'Finish later',
+    keepDraftHint: 'It will be waiting on your map and in your list.',
+    discardDraft: 'Discard',
+    discardDraftHint: 'Removes these photos and details from Leafback.',
+    missingTitle: 'Nothing left to finish',
+    missingMessage: 'This tree was already saved or discarded.',
+    changeDate: (date: string): string => `Change date, ${date}`,
+    dateTitle: 'Date of the visit',
+    photoCount: (count: number): string => formatCount(count, 'photo'),
+    estimatedHint:
+      'No date was saved in the photo, so this is the date of its file. Tap the date to correct it.',
+  },
+  editTitle: 'Edit tree',
+  movePin: { title: 'Move pin', save: 'Save pin', done: 'Pin moved' },
+  name: 'Name',
+  namePlaceholder: 'The oak by the gate',
+  species: 'Species',
+  speciesPlaceholder: 'If you know it',
+  speciesSuggestions: 'Species suggestions',
+  storyNote: 'Note',
+  storyNotePlaceholder: 'How did you meet this tree?',
+  location: {
+    title: 'Location',
+    missing:
+      'No location is saved in the photo. It was taken without one, or the phone left it out.',
+    missingWithoutPermission:
+      'No location is saved in the photo, and location is turned off for Leafback.',
+    dropPin: 'Drop a pin',
+  },
+  placeName: 'Place name',
+  placeNamePlaceholder: 'A town, park or garden',
+  memorial: {
+    toggle: 'Memorial tree',
+    toggleHint: 'Keep this tree in memory of someone.',
+    personName: 'In memory of',
+    personNamePlaceholder: 'Their name',
+    born: 'Born',
+    died: 'Died',
+    yearPlaceholder: 'Year',
+    pickFullDate: (label: string): string => `${label}: choose the full date`,
+    useYearOnly: (label: string): string => `${label}: keep only the year`,
+    dedication: 'A few words',
+    remembranceDay: 'Remembrance day',
+    remembranceHint: 'A reminder comes on this day each year, to add that year’s photo.',
+    notSet: 'Not set',
+    removeDay: 'Remove remembrance day',
+    useDayOfDeath: 'Use the day they died',
+  },
+  reminder: {
+    label: 'Visit reminder',
+    requestable: 'Reminders arrive as notifications.',
+    allow: 'Allow',
+    denied: 'Notifications are off for Leafback, so you won’t get an alert.',
+  },
   errors: {
     nameMissing: 'Give this tree a name.',
     locationMissing: 'Drop a pin where the tree stands.',
@@ -6,4 +75,4 @@ export const treeFormStrings = {
     yearInvalid: 'Enter a year with four digits.',
     diedBeforeBorn: 'This is before the date of birth.',
   },
-} as const;
+};

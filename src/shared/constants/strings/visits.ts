@@ -30,8 +30,6 @@ export const visitStrings = {
     position: (position: number, count: number): string =>
       `${formatNumber(position)} of ${formatNumber(count)}`,
     photo: (treeName: string, date: string): string => `${treeName} on ${date}`,
-    newer: 'Newer photo',
-    older: 'Older photo',
   },
   edit: {
     title: 'Edit visit',

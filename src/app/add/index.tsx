@@ -1,0 +1,1 @@
+export { AddTreeScreen as default } from '@/features/trees';

@@ -1,0 +1,1 @@
+export { EditTreeScreen as default } from '@/features/trees';

@@ -1,0 +1,1 @@
+export { MovePinScreen as default } from '@/features/trees';

@@ -1,0 +1,1 @@
+export { MoveVisitScreen as default } from '@/features/trees';
