@@ -1,13 +1,22 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { type ReactNode, useEffect } from 'react';
 
 import type { Platform } from '@/lib/platform';
 import { PlatformContext } from '@/lib/platform/hooks';
 import { loadPreferences, type Preferences, updatePreferences } from '@/lib/preferences';
 import { hideToast } from '@/shared/components';
 
+const routeContext = getMockContext('src/app');
+// With an empty cache, compiling the routes would exceed the first test's timeout.
+routeContext.keys().forEach((key) => routeContext(key));
+
 /**
  * Launches the app's real routes at `url` on `platform`, after onboarding unless `preferences`
  * says otherwise. The diary opens asynchronously, so the first query is a `findBy…`.
+ *
+ * It does not use `renderRouter`, whose fake timers end a query before file I/O finishes.
  */
 export async function renderApp(
   platform: Platform,
@@ -20,14 +29,26 @@ export async function renderApp(
     hasCompletedOnboarding: true,
     ...preferences,
   });
-  renderRouter('src/app', {
-    initialUrl: url,
-    wrapper: ({ children }) => <PlatformContext value={platform}>{children}</PlatformContext>,
+
+  const location = { href: url };
+  function LocationRecorder({ children }: { children?: ReactNode }) {
+    const href = useUnstableGlobalHref();
+    useEffect(() => {
+      location.href = href;
+    }, [href]);
+    return children;
+  }
+
+  render(
+    <PlatformContext value={platform}>
+      <ExpoRoot context={routeContext} location={url} wrapper={LocationRecorder} />
+    </PlatformContext>,
+  );
+  // The session and preferences load in microtasks.
+  await act(async () => {});
+  // The `toHavePathname` and `toHavePathnameWithParams` matchers call these.
+  return Object.assign(screen, {
+    getPathname: () => location.href.split('?')[0],
+    getPathnameWithParams: () => location.href,
   });
-  // renderRouter turns on fake timers, under which a query times out before file I/O finishes.
-  await act(async () => {
-    jest.runOnlyPendingTimers();
-    jest.useRealTimers();
-  });
-  return screen;
 }
