@@ -27,11 +27,34 @@ interface IconSpec {
 
 const { light, dark } = themes;
 const ICONS: IconSpec[] = [
-  { fileName: 'icon.png', sizePx: 1024, markFraction: 0.68, color: light.colors.background, background: light.colors.primary },
+  {
+    fileName: 'icon.png',
+    sizePx: 1024,
+    markFraction: 0.68,
+    color: light.colors.background,
+    background: light.colors.primary,
+  },
   // Android's launcher masks may cut everything outside the central 61%.
-  { fileName: 'android-icon-foreground.png', sizePx: 1024, markFraction: 0.48, color: light.colors.background },
-  { fileName: 'android-icon-monochrome.png', sizePx: 1024, markFraction: 0.48, color: light.colors.onPhoto, isMonochrome: true },
-  { fileName: 'notification-icon.png', sizePx: 96, markFraction: 0.86, color: light.colors.onPhoto, isMonochrome: true },
+  {
+    fileName: 'android-icon-foreground.png',
+    sizePx: 1024,
+    markFraction: 0.48,
+    color: light.colors.background,
+  },
+  {
+    fileName: 'android-icon-monochrome.png',
+    sizePx: 1024,
+    markFraction: 0.48,
+    color: light.colors.onPhoto,
+    isMonochrome: true,
+  },
+  {
+    fileName: 'notification-icon.png',
+    sizePx: 96,
+    markFraction: 0.86,
+    color: light.colors.onPhoto,
+    isMonochrome: true,
+  },
   { fileName: 'splash-icon.png', sizePx: 512, markFraction: 0.88, color: light.colors.primary },
   { fileName: 'splash-icon-dark.png', sizePx: 512, markFraction: 0.88, color: dark.colors.primary },
 ];
@@ -62,7 +85,9 @@ async function drawAppIcons(): Promise<void> {
     const image = sharp(Buffer.from(buildIconSvg(icon).trim()));
     // The App Store refuses an icon with an alpha channel.
     const outputImage = icon.background === undefined ? image : image.removeAlpha();
-    await outputImage.png({ compressionLevel: 9 }).toFile(path.join(OUTPUT_DIRECTORY, icon.fileName));
+    await outputImage
+      .png({ compressionLevel: 9 })
+      .toFile(path.join(OUTPUT_DIRECTORY, icon.fileName));
   }
 }
 

@@ -89,9 +89,27 @@ export const seasonColors = {
 export const illustrationColors = {
   bark: '#4A3B2F',
   seasons: {
-    spring: { sky: '#D8E8EC', sun: '#FFF8E3', hill: '#B9D3A0', ground: '#93BA74', foliage: ['#CF8497', '#E8B1BE', '#FAE0E4'] },
-    summer: { sky: '#BBDCEA', sun: '#FFF3C4', hill: '#9CC283', ground: '#6FA35C', foliage: ['#3B6B42', '#5E9455', '#8DB96E'] },
-    autumn: { sky: '#F5E0BF', sun: '#FFF6E0', hill: '#D5BC80', ground: '#B39A58', foliage: ['#A9501F', '#D08A36', '#EDB857'] },
+    spring: {
+      sky: '#D8E8EC',
+      sun: '#FFF8E3',
+      hill: '#B9D3A0',
+      ground: '#93BA74',
+      foliage: ['#CF8497', '#E8B1BE', '#FAE0E4'],
+    },
+    summer: {
+      sky: '#BBDCEA',
+      sun: '#FFF3C4',
+      hill: '#9CC283',
+      ground: '#6FA35C',
+      foliage: ['#3B6B42', '#5E9455', '#8DB96E'],
+    },
+    autumn: {
+      sky: '#F5E0BF',
+      sun: '#FFF6E0',
+      hill: '#D5BC80',
+      ground: '#B39A58',
+      foliage: ['#A9501F', '#D08A36', '#EDB857'],
+    },
     winter: { sky: '#B4C7D3', sun: '#E9F0F3', hill: '#DCE6EB', ground: '#F7FAFB', foliage: [] },
   },
 } as const;

@@ -32,7 +32,9 @@ export function PermissionStep({ kind, progressLabel, onNext }: PermissionStepPr
           <Button
             label={onboardingStrings.continue}
             isLoading={request.isPending}
-            onPress={() => request.mutate(undefined, { onSuccess: onNext, onError: showErrorToast })}
+            onPress={() =>
+              request.mutate(undefined, { onSuccess: onNext, onError: showErrorToast })
+            }
           />
           <Button label={onboardingStrings.skip} variant="ghost" onPress={onNext} />
         </>

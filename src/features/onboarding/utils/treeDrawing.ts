@@ -17,8 +17,17 @@ function getJitter(seed: number): number {
   return Math.sin(seed * 12.9898) * Math.cos(seed * 4.1414);
 }
 
-function growBranch(start: Point, angleRad: number, length: number, depth: number, seed: number): Branch[] {
-  const end = { x: start.x + length * Math.sin(angleRad), y: start.y - length * Math.cos(angleRad) };
+function growBranch(
+  start: Point,
+  angleRad: number,
+  length: number,
+  depth: number,
+  seed: number,
+): Branch[] {
+  const end = {
+    x: start.x + length * Math.sin(angleRad),
+    y: start.y - length * Math.cos(angleRad),
+  };
   const branch = { start, end, depth };
   if (depth === MAX_DEPTH) {
     return [branch];

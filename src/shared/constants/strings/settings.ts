@@ -17,27 +17,63 @@ export const settingsStrings = {
     {
       title: 'Data',
       credits: [
-        { name: 'GeoNames', description: 'Town names, filtered by population · CC BY 4.0', url: 'https://www.geonames.org/about.html' },
-        { name: 'Natural Earth', description: 'Coastlines · Public domain', url: 'https://www.naturalearthdata.com/about/terms-of-use/' },
-        { name: 'iNaturalist', description: 'Species suggestions', url: 'https://www.inaturalist.org/pages/terms' },
+        {
+          name: 'GeoNames',
+          description: 'Town names, filtered by population · CC BY 4.0',
+          url: 'https://www.geonames.org/about.html',
+        },
+        {
+          name: 'Natural Earth',
+          description: 'Coastlines · Public domain',
+          url: 'https://www.naturalearthdata.com/about/terms-of-use/',
+        },
+        {
+          name: 'iNaturalist',
+          description: 'Species suggestions',
+          url: 'https://www.inaturalist.org/pages/terms',
+        },
       ],
     },
     {
       title: 'Type and icons',
       credits: [
-        { name: 'Newsreader', description: 'Production Type · SIL Open Font License 1.1', url: 'https://github.com/productiontype/Newsreader' },
+        {
+          name: 'Newsreader',
+          description: 'Production Type · SIL Open Font License 1.1',
+          url: 'https://github.com/productiontype/Newsreader',
+        },
         { name: 'Lucide', description: 'Icons · ISC', url: 'https://lucide.dev/license' },
       ],
     },
     {
       title: 'Software',
       credits: [
-        { name: 'React Native', description: 'MIT', url: 'https://github.com/facebook/react-native' },
+        {
+          name: 'React Native',
+          description: 'MIT',
+          url: 'https://github.com/facebook/react-native',
+        },
         { name: 'Expo', description: 'MIT', url: 'https://github.com/expo/expo' },
-        { name: 'Drizzle ORM', description: 'Apache 2.0', url: 'https://github.com/drizzle-team/drizzle-orm' },
-        { name: 'ExifReader', description: 'Photo dates and places · MPL 2.0', url: 'https://github.com/mattiasw/ExifReader' },
-        { name: 'Mediabunny', description: 'Timelapse videos · MPL 2.0', url: 'https://github.com/Vanilagy/mediabunny' },
-        { name: 'Supercluster', description: 'Map clusters · ISC', url: 'https://github.com/mapbox/supercluster' },
+        {
+          name: 'Drizzle ORM',
+          description: 'Apache 2.0',
+          url: 'https://github.com/drizzle-team/drizzle-orm',
+        },
+        {
+          name: 'ExifReader',
+          description: 'Photo dates and places · MPL 2.0',
+          url: 'https://github.com/mattiasw/ExifReader',
+        },
+        {
+          name: 'Mediabunny',
+          description: 'Timelapse videos · MPL 2.0',
+          url: 'https://github.com/Vanilagy/mediabunny',
+        },
+        {
+          name: 'Supercluster',
+          description: 'Map clusters · ISC',
+          url: 'https://github.com/mapbox/supercluster',
+        },
       ],
     },
   ],
