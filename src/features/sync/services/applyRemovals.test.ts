@@ -1,0 +1,113 @@
+import { createTestVisit } from '@test/factories';
+import { createDevice, createSharedTree, createSyncedPair } from '@test/sync/devices';
+import { setUpRealServer } from '@test/sync/setUpRealServer';
+
+import { getTreeSummary } from '@/features/trees/core';
+
+import { discardDetachedTree, keepDetachedTree, listDetachedTrees } from './detachedTrees';
+
+const DELETED_AT = '2026-12-01T00:00:00.000Z';
+const server = setUpRealServer();
+
+/** The keeper has one synced and one unsynced visit when the membership ends. */
+async function createRemovedKeeper() {
+  const { owner, keeper, treeId } = await createSharedTree(server);
+  await createTestVisit(owner.diary, treeId, { note: 'By the owner' });
+  await owner.sync();
+  await createTestVisit(keeper.diary, treeId, { note: 'Synced' });
+  await keeper.sync();
+  await createTestVisit(keeper.diary, treeId, { note: 'Unsynced' });
+  await server.removeMember(treeId, keeper.account.id);
+  await keeper.sync();
+  keeper.activateSession();
+  return { owner, keeper, treeId };
+}
+
+async function readNotes(device) {
+  return (await device.readVisits()).map(({ note }) => note).sort();
+}
+
+it("hides a lost tree and keeps only the user's own visits", async () => {
+  const { keeper, treeId } = await createRemovedKeeper();
+
+  expect(await getTreeSummary(keeper.diary, treeId)).toBeNull();
+  expect(await readNotes(keeper)).toEqual(['Synced', 'Unsynced']);
+  expect(await keeper.diary.files.listFiles('photos')).toHaveLength(2);
+});
+
+it('removes a lost tree that holds no visit of the user', async () => {
+  const { keeper, treeId } = await createSharedTree(server);
+  await server.removeMember(treeId, keeper.account.id);
+
+  await keeper.sync();
+
+  expect(await keeper.readTrees()).toEqual([]);
+});
+
+it('backs up a detached tree that the user keeps as their own', async () => {
+  const { keeper, treeId } = await createRemovedKeeper();
+
+  await keepDetachedTree(keeper.diary, treeId);
+
+  await keeper.sync();
+  const newPhone = await createDevice(server, keeper.account);
+  await newPhone.sync();
+  expect(await newPhone.readTrees()).toMatchObject([{ ownerId: keeper.account.id }]);
+  expect(await readNotes(newPhone)).toEqual(['Synced', 'Unsynced']);
+  expect(await newPhone.diary.files.listFiles('photos')).toHaveLength(2);
+});
+
+it('deletes the rows and files of a discarded tree', async () => {
+  const { keeper, treeId } = await createRemovedKeeper();
+
+  await discardDetachedTree(keeper.diary, treeId);
+
+  expect(await keeper.readVisits()).toEqual([]);
+  expect(await keeper.diary.files.listFiles('photos')).toEqual([]);
+});
+
+it('sends the unsynced visit when the keeper joins again', async () => {
+  const { owner, keeper, treeId } = await createRemovedKeeper();
+  await server.addMember(treeId, keeper.account.id);
+
+  await keeper.sync();
+  await keeper.sync();
+
+  await owner.sync();
+  expect(await readNotes(owner)).toEqual(['By the owner', 'Synced', 'Unsynced']);
+});
+
+it('removes a purged tree from a device that was offline', async () => {
+  const { first, second, treeId } = await createSyncedPair(server);
+  await first.update('tree', treeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  await server.purgeDeletions();
+
+  await second.sync();
+
+  expect(await second.readTrees()).toEqual([]);
+  expect(await second.diary.files.listFiles('photos')).toEqual([]);
+});
+
+it('keeps a visit that an offline device added to a purged tree', async () => {
+  const { first, second, treeId } = await createSyncedPair(server);
+  await createTestVisit(second.diary, treeId, { note: 'Offline' });
+  await first.update('tree', treeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  await server.purgeDeletions();
+
+  await second.sync();
+
+  expect(await readNotes(second)).toEqual(['Offline']);
+  expect(await listDetachedTrees(second.diary)).toMatchObject([{ visitCount: 1 }]);
+});
+
+it('keeps a refused visit apart from its tree', async () => {
+  const { first, treeId } = await createSyncedPair(server);
+  await createTestVisit(first.diary, treeId, { note: 'Refused', headingDeg: 999 });
+
+  await first.sync();
+
+  expect(await getTreeSummary(first.diary, treeId)).toMatchObject({ visitCount: 1 });
+  expect(await listDetachedTrees(first.diary)).toMatchObject([{ visitCount: 1 }]);
+});
