@@ -1,0 +1,1 @@
+export { TreeMapScreen as default } from '@/features/tree-map';

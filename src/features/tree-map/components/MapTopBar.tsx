@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Text, Touchable } from '@/shared/components';
+import { treeMapStrings } from '@/shared/constants/strings/treeMap';
+import { radii, shadows, sizes, spacing } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
+
+export function MapTopBar(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        onPress={() => router.push('/search')}
+        style={[styles.search, { backgroundColor: colors.surface }]}
+      >
+        <Icon icon={Search} color="textSecondary" size={18} />
+        <Text color="textSecondary" numberOfLines={1} style={styles.label}>
+          {treeMapStrings.search}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Settings}
+        label={treeMapStrings.settings}
+        variant="paper"
+        isFloating
+        onPress={() => router.push('/settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { TreeMapScreen } from './screens/TreeMapScreen';

@@ -1,0 +1,32 @@
+import { fitCamera, WORLD_CAMERA } from '@/features/map/core';
+import type { MapCamera } from '@/lib/platform';
+import type { Coordinates } from '@/shared/types/geo';
+import type { Size } from '@/shared/types/size';
+import { getDistanceMeters } from '@/shared/utils/geo';
+
+const NEARBY_DISTANCE_METERS = 30_000;
+/** Far enough out to show the neighbouring towns. */
+export const REGION_ZOOM = 11;
+const MAX_FITTED_ZOOM = 16;
+
+/** Centres on `center`, as closely as shows the trees near it. With no centre, shows the world. */
+export function getCenteredCamera(
+  center: Coordinates | undefined,
+  trees: Coordinates[],
+  size: Size,
+): MapCamera {
+  if (center === undefined) {
+    return WORLD_CAMERA;
+  }
+  const nearbyTrees = trees.filter(
+    (tree) => getDistanceMeters(center, tree) <= NEARBY_DISTANCE_METERS,
+  );
+  // With each tree mirrored through the centre, the fit is symmetric around it.
+  const mirroredTrees = nearbyTrees.map(({ lat, lng }) => ({
+    lat: 2 * center.lat - lat,
+    lng: 2 * center.lng - lng,
+  }));
+  const maxZoom = nearbyTrees.length > 1 ? MAX_FITTED_ZOOM : REGION_ZOOM;
+  const { zoom } = fitCamera([center, ...nearbyTrees, ...mirroredTrees], size, maxZoom);
+  return { lat: center.lat, lng: center.lng, zoom };
+}
