@@ -1,0 +1,1 @@
+export { YearReviewScreen as default } from '@/features/year-review';

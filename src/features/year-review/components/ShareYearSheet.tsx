@@ -1,0 +1,72 @@
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useShareViewImage } from '@/lib/share/hooks';
+import { Banner, Button, Sheet, Text } from '@/shared/components';
+import { commonStrings } from '@/shared/constants/strings/common';
+import { yearReviewStrings as strings } from '@/shared/constants/strings/yearReview';
+import { radii, spacing } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
+import { getErrorMessage } from '@/shared/utils/errors';
+
+import type { YearReview } from '../services/yearReview';
+import { Collage } from './Collage';
+import { MonthStrip } from './MonthStrip';
+import { YearFigures } from './YearFigures';
+
+export interface ShareYearSheetProps {
+  review: YearReview;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Shows the image before it is shared. It has photos and counts, but no name or place. */
+export function ShareYearSheet({ review, isOpen, onClose }: ShareYearSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const viewRef = useRef<View>(null);
+  const share = useShareViewImage();
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <View style={styles.frame}>
+        <View
+          ref={viewRef}
+          collapsable={false}
+          style={[styles.image, { backgroundColor: colors.surfaceMuted }]}
+        >
+          <View style={styles.heading}>
+            <Text variant="title">{strings.title(review.year)}</Text>
+            <Text variant="italic" color="textSecondary">
+              {commonStrings.appName}
+            </Text>
+          </View>
+          <Collage photos={review.collagePhotos} isStatic />
+          <YearFigures review={review} />
+          <MonthStrip review={review} />
+        </View>
+      </View>
+      {share.error && <Banner tone="danger" message={getErrorMessage(share.error)} />}
+      <Button
+        label={strings.shareImage}
+        icon={Share}
+        isLoading={share.isPending}
+        onPress={() => share.mutate({ viewRef, fileName: strings.fileName(review.year) })}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        {strings.shareNotice}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: radii.card },
+  image: { gap: spacing.sm, padding: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

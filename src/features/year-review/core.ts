@@ -1,0 +1,1 @@
+export { belongsToTree, isInYear, isLiveVisit, visitMonth } from './services/visitYears';

@@ -1,0 +1,3 @@
+export * from './core';
+export { useVisitYears } from './hooks/useVisitYears';
+export { YearReviewScreen } from './screens/YearReviewScreen';
