@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { SearchButton } from '@/features/search';
 import { TreeListScreen } from '@/features/trees';
 
 export default function TreeListRoute(): ReactElement {
-  return <TreeListScreen />;
+  return <TreeListScreen headerActions={<SearchButton />} />;
 }

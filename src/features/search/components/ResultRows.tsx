@@ -1,0 +1,90 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { PhotoImage } from '@/features/photos';
+import type { TreeSummary } from '@/features/trees';
+import { Text, Touchable } from '@/shared/components';
+import { radii, spacing } from '@/shared/constants/theme';
+import { formatLocalDate } from '@/shared/utils/formatDate';
+
+import type { VisitMatch } from '../services/searchDiary';
+import { describeTreeMatch } from '../utils/describeTreeMatch';
+import { HighlightedText } from './HighlightedText';
+
+function openResult(href: Href): void {
+  Keyboard.dismiss();
+  router.push(href);
+}
+
+export interface TreeResultRowProps {
+  summary: TreeSummary;
+  terms: string[];
+}
+
+export function TreeResultRow({
+  summary: { tree, cover },
+  terms,
+}: TreeResultRowProps): ReactElement {
+  const description = describeTreeMatch(tree, terms);
+  return (
+    <Touchable onPress={() => openResult(`/tree/${tree.id}`)} style={styles.row}>
+      <PhotoImage photo={cover} style={styles.photo} />
+      <View style={styles.text}>
+        <HighlightedText text={tree.name} terms={terms} variant="cardTitle" numberOfLines={2} />
+        {description !== '' && (
+          <HighlightedText
+            text={description}
+            terms={terms}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export interface VisitResultRowProps {
+  visit: VisitMatch;
+  terms: string[];
+}
+
+export function VisitResultRow({ visit, terms }: VisitResultRowProps): ReactElement {
+  const { id, treeId, treeName, note, takenAtLocal, thumbnailPath } = visit;
+  const hasNote = note !== '';
+  return (
+    <Touchable onPress={() => openResult(`/tree/${treeId}?visitId=${id}`)} style={styles.row}>
+      <PhotoImage photo={{ thumbnailPath, localPath: null }} style={styles.photo} />
+      <View style={styles.text}>
+        <HighlightedText text={hasNote ? note : treeName} terms={terms} numberOfLines={2} />
+        <View style={styles.caption}>
+          {hasNote && (
+            <HighlightedText
+              text={treeName}
+              terms={terms}
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.treeName}
+            />
+          )}
+          <Text variant="caption" color="textSecondary" style={styles.date}>
+            {hasNote && '\u00a0· '}
+            {formatLocalDate(takenAtLocal)}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  photo: { width: 64, height: 64, borderRadius: radii.control },
+  text: { flex: 1, gap: 2 },
+  caption: { flexDirection: 'row' },
+  treeName: { flexShrink: 1 },
+  date: { maxWidth: '100%' },
+});

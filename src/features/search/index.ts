@@ -1,0 +1,2 @@
+export { SearchButton } from './components/SearchButton';
+export { SearchScreen } from './screens/SearchScreen';
