@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PinPickerModal } from '@/features/map';
+import { usePlatform } from '@/lib/platform/hooks';
+
+import type { ImportGroup } from '../types';
+import {
+  type Destination,
+  type GroupPatch,
+  includeGroup,
+  movePhotos,
+  updateGroup,
+} from '../utils/editGroups';
+import { DestinationSheet } from './DestinationSheet';
+import type { GroupPanel } from './GroupCard';
+import { GroupMenu } from './GroupMenu';
+import { GroupPhotos } from './GroupPhotos';
+import { RenameSheet } from './RenameSheet';
+
+interface GroupPanelsProps {
+  group: ImportGroup;
+  groups: ImportGroup[];
+  panel: GroupPanel | null;
+  onPanelChange: (panel: GroupPanel | null) => void;
+  onGroupsChange: (groups: ImportGroup[]) => void;
+}
+
+/** Everything that edits one group, drawn over the review. */
+export function GroupPanels({
+  group,
+  groups,
+  panel,
+  onPanelChange,
+  onGroupsChange,
+}: GroupPanelsProps): ReactElement {
+  const { crypto } = usePlatform();
+
+  function close(): void {
+    onPanelChange(null);
+  }
+
+  function update(patch: GroupPatch): void {
+    onGroupsChange(updateGroup(groups, group.id, patch));
+  }
+
+  function move(photoIds: Set<string>, destination: Destination): void {
+    onGroupsChange(
+      movePhotos(groups, {
+        groupId: group.id,
+        photoIds,
+        destination,
+        newGroupId: crypto.createUuid(),
+      }),
+    );
+  }
+
+  return (
+    <>
+      <GroupMenu
+        group={group}
+        isOpen={panel === 'menu'}
+        onClose={close}
+        onOpen={onPanelChange}
+        onLeaveOut={() => update({ isLeftOut: true })}
+        onInclude={() => onGroupsChange(includeGroup(groups, group))}
+      />
+      <RenameSheet
+        isOpen={panel === 'rename'}
+        name={group.name}
+        onRename={(name) => update({ name })}
+        onClose={close}
+      />
+      <DestinationSheet
+        isOpen={panel === 'destination'}
+        source={group}
+        groups={groups}
+        photoCount={group.photos.length}
+        onSelect={(destination) => move(new Set(group.photos.map(({ id }) => id)), destination)}
+        onClose={close}
+      />
+      <PinPickerModal
+        isVisible={panel === 'pin'}
+        initialCoordinates={group.location}
+        onConfirm={(location) => {
+          update({ location });
+          close();
+        }}
+        onCancel={close}
+      />
+      {panel === 'photos' && (
+        <View style={StyleSheet.absoluteFill}>
+          <GroupPhotos group={group} groups={groups} onMove={move} onClose={close} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Screen, ScreenHeader, Text } from '@/shared/components';
+import { importStrings as strings } from '@/shared/constants/strings/import';
+import { spacing } from '@/shared/constants/theme';
+import { getLocalDay } from '@/shared/utils/localTime';
+
+import type { ImportGroup } from '../types';
+import { getGroupName } from '../utils/describeGroup';
+import type { Destination } from '../utils/editGroups';
+import { type Selection, togglePhotos } from '../utils/togglePhotos';
+import { DestinationSheet } from './DestinationSheet';
+import { PhotoGrid } from './PhotoGrid';
+
+interface GroupPhotosProps {
+  group: ImportGroup;
+  groups: ImportGroup[];
+  onMove: (photoIds: Set<string>, destination: Destination) => void;
+  onClose: () => void;
+}
+
+/** The photos of one group, to split some off, send them to another tree or leave them out. */
+export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps): ReactElement {
+  const [selection, setSelection] = useState<Selection>(new Map());
+  const [isChoosingTree, setIsChoosingTree] = useState(false);
+  const photos = group.photos.map((photo) => ({
+    ...photo,
+    day: getLocalDay(photo.capture.takenAtLocal),
+  }));
+  const isEmpty = selection.size === 0;
+
+  function moveSelection(destination: Destination): void {
+    onMove(new Set(selection.keys()), destination);
+    onClose();
+  }
+
+  return (
+    <Screen
+      layout="fixed"
+      header={<ScreenHeader title={getGroupName(group)} onLeadingPress={onClose} />}
+      footer={
+        <View style={styles.actions}>
+          {!group.isLeftOut && (
+            <Button
+              label={strings.review.leaveOut}
+              variant="secondary"
+              isDisabled={isEmpty}
+              onPress={() => moveSelection({ kind: 'leftOut' })}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={strings.groupPhotos.move}
+            isDisabled={isEmpty}
+            onPress={() => setIsChoosingTree(true)}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {strings.groupPhotos.hint}
+      </Text>
+      <PhotoGrid
+        photos={photos}
+        selection={selection}
+        onToggle={(toggled) => setSelection(togglePhotos(selection, toggled))}
+      />
+      <DestinationSheet
+        isOpen={isChoosingTree}
+        source={group}
+        groups={groups}
+        photoCount={selection.size}
+        onSelect={moveSelection}
+        onClose={() => setIsChoosingTree(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

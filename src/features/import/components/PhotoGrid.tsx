@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip, Text, Touchable } from '@/shared/components';
+import { importStrings as strings } from '@/shared/constants/strings/import';
+import { sizes, spacing } from '@/shared/constants/theme';
+import { formatLocalDate } from '@/shared/utils/formatDate';
+
+import { buildLibraryRows, type LibraryPhoto, type LibraryRow } from '../utils/buildLibraryRows';
+import { areAllSelected, type Selection } from '../utils/togglePhotos';
+import { COLUMN_COUNT, PhotoRow } from './PhotoRow';
+
+interface PhotoGridProps {
+  photos: LibraryPhoto[];
+  selection: Selection;
+  onToggle: (photos: LibraryPhoto[]) => void;
+}
+
+function MonthHeading({
+  month,
+  photos,
+  selection,
+  onToggle,
+}: PhotoGridProps & { month: string }): ReactElement {
+  const title = formatLocalDate(`${month}-01`, 'monthYear');
+  const action = areAllSelected(selection, photos) ? strings.deselectAll : strings.selectAll;
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="cardTitle" style={styles.month}>
+        {title}
+      </Text>
+      <Touchable
+        aria-label={strings.library.toggleMonth(action, title)}
+        onPress={() => onToggle(photos)}
+        style={styles.action}
+      >
+        <Text variant="captionStrong" color="textSecondary">
+          {action}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/** Photos by month, with a shortcut to each year. */
+export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): ReactElement {
+  const listRef = useRef<FlashListRef<LibraryRow>>(null);
+  const rows = buildLibraryRows(photos, COLUMN_COUNT);
+  const years = [...new Set(rows.map(({ month }) => month.slice(0, 4)))];
+
+  function scrollToYear(year: string): void {
+    const index = rows.findIndex(({ month }) => month.startsWith(year));
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return (
+    <>
+      {years.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.yearBar}
+          contentContainerStyle={styles.years}
+        >
+          {years.map((year) => (
+            <Chip
+              key={year}
+              label={year}
+              accessibilityLabel={strings.library.jumpToYear(year)}
+              onPress={() => scrollToYear(year)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <FlashList
+        ref={listRef}
+        data={rows}
+        extraData={selection}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: row }) =>
+          row.kind === 'month' ? (
+            <MonthHeading
+              month={row.month}
+              photos={row.photos}
+              selection={selection}
+              onToggle={onToggle}
+            />
+          ) : (
+            <PhotoRow photos={row.photos} selection={selection} onToggle={onToggle} />
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  yearBar: { flexGrow: 0, flexShrink: 0 },
+  years: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  list: { paddingBottom: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  month: { flex: 1 },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,149 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { listVisitCovers } from '@/features/visits';
+import { createTestDiary, createTestTree, type TestDiary } from '@test/factories';
+import { getPositionNorth } from '@test/importFactories';
+import {
+  getFixturePath,
+  toFileUri,
+  writeTaggedPhoto,
+  writeTemporaryFile,
+} from '@test/photoFixtures';
+import { renderApp } from '@test/renderApp';
+
+import { listExistingTrees } from '../services/existingTrees';
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Adds one photo for each distance to the library; `null` is a photo with no place. */
+async function createDiaryWithLibrary(distancesMeters: (number | null)[]) {
+  const diary = await createTestDiary();
+  distancesMeters.forEach((meters, index) => {
+    const location = meters === null ? null : getPositionNorth(meters);
+    const takenAtLocal = `${2020 + index}-05-01T10:00:00`;
+    diary.platform.photoLibrary.addAsset(
+      writeTaggedPhoto(`${index}.jpg`, { location, takenAtLocal }),
+    );
+  });
+  return diary;
+}
+
+async function importWholeLibrary(diary: TestDiary, url = '/import') {
+  await renderApp(diary.platform, url);
+  await press('Select all in June 2026');
+  await press(/^(Continue with|Add) \d+ photo/);
+}
+
+async function listTreeNames(diary: TestDiary) {
+  return (await listExistingTrees(diary)).map(({ name }) => name).sort();
+}
+
+it('takes one group straight to the Add Tree form', async () => {
+  await importWholeLibrary(await createDiaryWithLibrary([0, 5]));
+
+  expect(await screen.findByRole('button', { name: 'Save tree' })).toBeOnTheScreen();
+});
+
+it('adds photos to the tree that it was opened from, wherever they were taken', async () => {
+  const diary = await createDiaryWithLibrary([0, null]);
+  const treeId = await createTestTree(diary);
+
+  await importWholeLibrary(diary, `/import?treeId=${treeId}`);
+
+  await screen.findByText('Added 2 photos');
+  expect(await listVisitCovers(diary, treeId)).toHaveLength(2);
+});
+
+it('proposes an existing tree for photos that were taken beside it', async () => {
+  const diary = await createDiaryWithLibrary([0, 5]);
+  await createTestTree(diary, getPositionNorth(10));
+
+  await importWholeLibrary(diary);
+
+  expect(await screen.findByText('Adds 2 visits · 2020 – 2021')).toBeOnTheScreen();
+});
+
+it('saves the name that is typed in the review', async () => {
+  const diary = await createDiaryWithLibrary([0, 5, 500]);
+  await importWholeLibrary(diary);
+
+  fireEvent.press(await screen.findByText('2 visits · near Bath'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), ' The lime ');
+  await press('Done');
+  await screen.findByText('The lime');
+  await press('Add 3 photos');
+
+  await screen.findByText('Added 3 photos');
+  expect(await listTreeNames(diary)).toEqual(['The lime', 'Tree near Bath']);
+});
+
+it('asks what to do with photos that have no place before it adds anything', async () => {
+  const diary = await createDiaryWithLibrary([0, null]);
+  await importWholeLibrary(diary);
+
+  await press('Add 2 photos');
+  await press('Leave out');
+
+  expect(await screen.findByRole('button', { name: 'Add 1 photo' })).toBeOnTheScreen();
+  expect(await listTreeNames(diary)).toEqual([]);
+});
+
+it('asks before it discards the changes of a review', async () => {
+  await importWholeLibrary(await createDiaryWithLibrary([0, null]));
+  await press(/^New: options/);
+  await press('Leave out');
+
+  await press('Close');
+
+  expect(await screen.findByText('Go back to your photos?')).toBeOnTheScreen();
+});
+
+it('names a file that cannot be added', async () => {
+  const diary = await createTestDiary();
+  diary.platform.photoLibrary.addAsset(writeTemporaryFile('empty.jpg', new Uint8Array()));
+
+  await importWholeLibrary(diary);
+
+  expect(await screen.findByText('empty.jpg')).toBeOnTheScreen();
+  expect(screen.getByText('This file is empty.')).toBeOnTheScreen();
+});
+
+it('offers the system picker when library access is denied', async () => {
+  const { platform } = await createTestDiary();
+  platform.permissions.statuses.photoLibrary = 'denied';
+  const uri = toFileUri(getFixturePath('zero-coordinates.jpg'));
+  platform.photoLibrary.pickerResult.push({ uri, fileName: 'picked.jpg', fileTimeMs: null });
+  await renderApp(platform, '/import');
+
+  await press('Pick photos instead');
+
+  expect(await screen.findByRole('button', { name: 'Save tree' })).toBeOnTheScreen();
+});
+
+it('shows the photos that are added to a limited selection', async () => {
+  const { platform } = await createTestDiary();
+  platform.permissions.statuses.photoLibrary = 'limited';
+  platform.photoLibrary.changeLimitedSelection = async () => {
+    platform.photoLibrary.addAsset(getFixturePath('no-offset.jpg'));
+  };
+  await renderApp(platform, '/import');
+  await screen.findByText('No photos here yet');
+
+  await press('Choose more');
+
+  expect(await screen.findByRole('checkbox', { name: /no-offset/ })).toBeOnTheScreen();
+});
+
+it('lists the library beyond its first page', async () => {
+  const { platform } = await createTestDiary();
+  for (let index = 0; index < 1_000; index += 1) {
+    platform.photoLibrary.addAsset(`/library/${index}.jpg`);
+  }
+  platform.photoLibrary.addAsset('/library/old.jpg', Date.parse('2018-06-01T12:00:00Z'));
+
+  await renderApp(platform, '/import');
+
+  expect(await screen.findByLabelText('Go to 2018')).toBeOnTheScreen();
+});

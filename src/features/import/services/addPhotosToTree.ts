@@ -1,0 +1,46 @@
+import { and, between, eq, isNull, max } from 'drizzle-orm';
+
+import { groupPhotosByDay, insertVisit } from '@/features/visits/core';
+import { type CapturedPhoto, photos, type RecordWriter, visits } from '@/lib/db';
+import type { Diary } from '@/lib/diary';
+import { getLocalDay } from '@/shared/utils/localTime';
+
+/** Adds each photo to the user's own visit of that local day, and creates the visit if needed. */
+export async function addPhotosToTree(
+  diary: Diary,
+  writer: RecordWriter,
+  treeId: string,
+  capturedPhotos: CapturedPhoto[],
+): Promise<void> {
+  for (const dayPhotos of groupPhotosByDay(capturedPhotos)) {
+    const day = getLocalDay(dayPhotos[0].capture.takenAtLocal);
+    const visit = await writer.tx
+      .select({ id: visits.id, lastSortIndex: max(photos.sortIndex) })
+      .from(visits)
+      .leftJoin(photos, eq(photos.visitId, visits.id))
+      .where(
+        and(
+          between(visits.takenAtLocal, `${day}T00:00:00`, `${day}T23:59:59`),
+          eq(visits.treeId, treeId),
+          eq(visits.authorId, diary.userId),
+          isNull(visits.deletedAt),
+        ),
+      )
+      .groupBy(visits.id)
+      .get();
+
+    if (visit === undefined) {
+      await insertVisit(diary, writer, { treeId, photos: dayPhotos, note: '' });
+      continue;
+    }
+    const firstSortIndex = (visit.lastSortIndex ?? -1) + 1;
+    await writer.insert(
+      'photo',
+      dayPhotos.map(({ file }, index) => ({
+        ...file,
+        visitId: visit.id,
+        sortIndex: firstSortIndex + index,
+      })),
+    );
+  }
+}
