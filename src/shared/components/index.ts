@@ -31,3 +31,4 @@ export * from './Text';
 export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
+export * from './WipeView';
