@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { SearchButton } from '@/features/search';
+import { SettingsButton } from '@/features/settings';
 import { TreeListScreen } from '@/features/trees';
 
 export default function TreeListRoute(): ReactElement {
-  return <TreeListScreen headerActions={<SearchButton />} />;
+  return (
+    <TreeListScreen
+      headerActions={
+        <>
+          <SearchButton />
+          <SettingsButton />
+        </>
+      }
+    />
+  );
 }

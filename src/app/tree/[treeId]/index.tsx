@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { COMPARE_ACTIONS } from '@/features/compare';
 import { TreeReminders } from '@/features/reminders';
 import { type TreeAction, TreeScreen } from '@/features/trees';
 
-const ACTIONS: TreeAction[] = [];
+const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS];
 
 export default function TreeRoute(): ReactElement {
   return (
