@@ -1,0 +1,16 @@
+/** The preview server forwards this path to the Leafback server. */
+export const API_PATH = '/api';
+/** Metro's bundle of the dev entry. */
+export const BUNDLE_PATH =
+  '/dev/index.bundle?platform=web&dev=true&lazy=true&transform.routerRoot=src/app&transform.reactCompiler=true';
+export const EMAILS_PATH = '/preview/emails';
+export const SAMPLE_PHOTO_PATH = '/preview/photo.jpg';
+/** At the root, because a service worker controls only the paths below its own. */
+export const SERVICE_WORKER_PATH = '/fileServiceWorker.js';
+
+/** While this cookie is `1`, the preview server drops the browser's API connections. */
+export const OFFLINE_COOKIE = 'leafback-offline';
+/** While this cookie is `1`, the preview server serves the app without frame and controls. */
+export const FRAMELESS_COOKIE = 'leafback-frameless';
+
+export const DEVICE_STORAGE_KEY = 'device';
