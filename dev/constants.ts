@@ -4,6 +4,8 @@ export const API_PATH = '/api';
 export const BUNDLE_PATH =
   '/dev/index.bundle?platform=web&dev=true&lazy=true&transform.routerRoot=src/app&transform.reactCompiler=true';
 export const EMAILS_PATH = '/preview/emails';
+/** Its response makes the browser delete everything that the preview has stored. */
+export const ERASE_PATH = '/preview/erase';
 export const SAMPLE_PHOTO_PATH = '/preview/photo.jpg';
 /** At the root, because a service worker controls only the paths below its own. */
 export const SERVICE_WORKER_PATH = '/fileServiceWorker.js';

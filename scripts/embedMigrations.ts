@@ -1,15 +1,6 @@
 // Drizzle's migrator reads the file system, which the app cannot, so the app bundles this file.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { writeFileSync } from 'node:fs';
 
-const MIGRATION_DIRECTORY = 'src/lib/db/migrations';
+import { EMBEDDED_SCRIPTS_PATH, serializeScripts } from './migrationScripts';
 
-const scripts = readdirSync(MIGRATION_DIRECTORY)
-  .filter((fileName) => fileName.endsWith('.sql'))
-  .sort()
-  .map((fileName) => readFileSync(path.join(MIGRATION_DIRECTORY, fileName), 'utf8'));
-
-writeFileSync(
-  path.join(MIGRATION_DIRECTORY, 'scripts.json'),
-  `${JSON.stringify(scripts, null, 2)}\n`,
-);
+writeFileSync(EMBEDDED_SCRIPTS_PATH, serializeScripts());

@@ -72,7 +72,3 @@ export async function listFileNames(directoryUri: string): Promise<string[]> {
   const uris = await (await database).getAllKeys('files', getDescendantRange(directoryUri));
   return uris.filter((uri) => uri.lastIndexOf('/') === directoryUri.length).map(getFileName);
 }
-
-export async function deleteAllFiles(): Promise<void> {
-  await (await database).clear('files');
-}

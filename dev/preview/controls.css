@@ -89,7 +89,7 @@ select,
 input:not([type='checkbox']) {
   flex: none;
   box-sizing: border-box;
-  width: 172px;
+  width: 184px;
   font: inherit;
 }
 

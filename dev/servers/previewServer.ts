@@ -9,6 +9,7 @@ import {
   API_PATH,
   BUNDLE_PATH,
   EMAILS_PATH,
+  ERASE_PATH,
   FRAMELESS_COOKIE,
   OFFLINE_COOKIE,
   SAMPLE_PHOTO_PATH,
@@ -106,6 +107,8 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
     } else if (isApiRequest) {
       request.url = request.url?.slice(API_PATH.length);
       apiProxy.web(request, response);
+    } else if (url.pathname === ERASE_PATH) {
+      response.writeHead(200, { 'Clear-Site-Data': '"storage"' }).end();
     } else if (resource !== undefined) {
       void sendResource(response, resource, url);
     } else {

@@ -1,8 +1,9 @@
 import type { ReactElement, RefObject } from 'react';
 import { useStore } from 'zustand';
 
+import { ERASE_PATH } from '../../constants';
 import { deviceStore } from '../../device/deviceStore';
-import { deleteAllFiles, readFile } from '../../device/fileStorage';
+import { readFile } from '../../device/fileStorage';
 import { addLibraryItem } from '../../device/libraryItems';
 import { getSamplePhotoUrl } from '../../samples/sampleTree';
 import { SAMPLE_LIBRARY_TREES, SAMPLE_TREES } from '../../samples/sampleTrees';
@@ -24,13 +25,9 @@ async function addChosenPhotos(input: HTMLInputElement): Promise<void> {
   input.value = '';
 }
 
-/** SQLite locks its files while the app runs, so the app is unloaded first. */
 async function erasePhone(frame: HTMLIFrameElement | null): Promise<void> {
   frame?.remove();
-  localStorage.clear();
-  await deleteAllFiles();
-  const rootDirectory = await navigator.storage.getDirectory();
-  await rootDirectory.removeEntry('expo-sqlite', { recursive: true });
+  await fetch(ERASE_PATH);
   location.assign('/');
 }
 
