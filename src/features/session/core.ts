@@ -1,1 +1,2 @@
+export { callApi } from './services/callApi';
 export * from './services/session';

@@ -1,2 +1,3 @@
+export { UserAvatar } from './components/UserAvatar';
 export * from './core';
 export { useSession } from './hooks/useSession';

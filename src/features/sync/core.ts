@@ -1,8 +1,9 @@
-export { type BackupSummary, getBackupSummary } from './services/backupSummary';
+export type { BackupSummary } from './services/backupSummary';
 export { copyPhotoFiles } from './services/copyPhotoFiles';
 export { deleteRecordsPermanently } from './services/deleteRecords';
 export { downloadMissingOriginals } from './services/downloadMissingOriginals';
 export { enqueueRequest } from './services/queuedRequests';
 export { waitForSyncStep } from './services/runSyncStep';
-export { syncDiary, syncDiaryRecords } from './services/syncDiary';
+export { refreshDiary, syncDiary, syncDiaryRecords } from './services/syncDiary';
 export { runBackgroundSync } from './services/syncTriggers';
+export { retryUploads } from './services/uploadPhotos';

@@ -1,5 +1,6 @@
 import { create, isAxiosError } from 'axios';
 
+import { ApiError } from './apiError';
 import type { components, paths } from './schema';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -30,6 +31,8 @@ export interface RawRequest {
   url: string;
   query?: unknown;
   body?: unknown;
+  /** For a body that is not JSON. */
+  contentType?: string;
 }
 
 export interface ApiClient {
@@ -43,25 +46,8 @@ export interface ApiClient {
     path: Path,
     options: RequestOptions<paths[Path][Method]>,
   ): Promise<ResponseBody<paths[Path][Method]>>;
-  /** Sends a request that was stored earlier, and so has no static type. */
+  /** Sends a request that has no static type: a stored one, or one with a binary body. */
   send(request: RawRequest): Promise<unknown>;
-}
-
-export class ApiError extends Error {
-  constructor(
-    /** `null` if no response arrived. */
-    readonly status: number | null,
-    /** `null` if the response did not come from the API, for example from a proxy. */
-    readonly code: ApiSchemas['ErrorCode'] | null = null,
-  ) {
-    super(`API request failed: status ${status}, code ${code}`);
-  }
-
-  /** The API refused the request itself, so repeating it cannot help. */
-  get isRefusal(): boolean {
-    const { status, code } = this;
-    return code !== null && status !== null && status < 500 && status !== 401 && status !== 429;
-  }
 }
 
 export interface ApiClientOptions {
@@ -89,9 +75,11 @@ export function createApiClient({ baseUrl, token, signal }: ApiClientOptions): A
     transitional: { silentJSONParsing: false },
   });
 
-  async function send({ method, url, query, body }: RawRequest): Promise<unknown> {
+  async function send({ method, url, query, body, contentType }: RawRequest): Promise<unknown> {
+    const bodyHeaders = contentType === undefined ? {} : { 'Content-Type': contentType };
     try {
-      return (await http.request({ method, url, params: query, data: body })).data;
+      return (await http.request({ method, url, params: query, data: body, headers: bodyHeaders }))
+        .data;
     } catch (error) {
       // An AxiosError holds the token and the body, so it must not reach a crash report.
       if (isAxiosError<Partial<ApiSchemas['Error']> | null>(error)) {

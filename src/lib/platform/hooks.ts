@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { DevicePosition } from './location';
+import type { NetworkStatus } from './network';
 import type { PermissionKind, PermissionStatus } from './permissions';
 import type { Platform } from './platform';
 
@@ -48,16 +49,20 @@ export function usePermission(kind: PermissionKind): PermissionState {
   return { status: data, request, openSettings: () => permissions.openSettings() };
 }
 
-export function useIsOffline(): boolean {
+export function useNetworkStatus(): NetworkStatus {
   const { network } = usePlatform();
-  const [isOffline, setIsOffline] = useState(false);
+  const [status, setStatus] = useState<NetworkStatus>('wifi');
 
   useEffect(() => {
-    void network.getStatus().then((status) => setIsOffline(status === 'offline'));
-    return network.subscribe((status) => setIsOffline(status === 'offline'));
+    void network.getStatus().then(setStatus);
+    return network.subscribe(setStatus);
   }, [network]);
 
-  return isOffline;
+  return status;
+}
+
+export function useIsOffline(): boolean {
+  return useNetworkStatus() === 'offline';
 }
 
 /** Returns `null` without permission, without a fix, and while `isEnabled` is false. */

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import { saveSession, sessionStore } from '@/features/session/core';
-import { ApiError, createApiClient } from '@/lib/api';
+import { callApi, sessionStore } from '@/features/session/core';
+import { ApiError } from '@/lib/api';
 import type { Diary } from '@/lib/diary';
 
 import type { SyncContext } from './syncContext';
@@ -14,10 +14,7 @@ export function getDiaryToken(diary: Diary): string | null {
   return account?.id === diary.userId ? token : null;
 }
 
-/**
- * Runs `runStep` when no other step is running, and aborts its requests if the session changes.
- * A 401 ends the session's token, and deletes nothing else.
- */
+/** Runs `runStep` when no other step is running, and aborts its requests if the session changes. */
 export function runSyncStep<Result>(
   diary: Diary,
   runStep: (context: SyncContext) => Promise<Result>,
@@ -33,18 +30,8 @@ export function runSyncStep<Result>(
         controller.abort();
       }
     });
-    const api = createApiClient({
-      baseUrl: diary.platform.apiUrl,
-      token,
-      signal: controller.signal,
-    });
     try {
-      return await runStep({ diary, api });
-    } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && getDiaryToken(diary) === token) {
-        await saveSession(diary.platform, { ...sessionStore.getState(), token: null });
-      }
-      throw error;
+      return await callApi(diary.platform, (api) => runStep({ diary, api }), controller.signal);
     } finally {
       unsubscribe();
     }

@@ -105,3 +105,9 @@ export async function syncDiary(diary: Diary): Promise<void> {
     syncStatusStore.setState({ isSyncing: activeSyncCount > 0 });
   }
 }
+
+/** For a sync that the user asked for: it waits for the records only, and rejects if they fail. */
+export async function refreshDiary(diary: Diary): Promise<void> {
+  await syncDiaryRecords(diary);
+  void syncDiary(diary);
+}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UserAvatar } from '@/features/session';
 import { useDiary } from '@/lib/diary/hooks';
-import { Avatar, Text } from '@/shared/components';
+import { Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { visitStrings } from '@/shared/constants/strings/visits';
 
@@ -20,7 +21,11 @@ export function VisitAuthor({ entry: { visit, author } }: VisitAuthorProps): Rea
       : (author?.displayName ?? visitStrings.unknownAuthor);
   return (
     <View style={styles.row}>
-      <Avatar name={author?.displayName ?? name} imageUrl={author?.avatarUrl} size={22} />
+      <UserAvatar
+        name={author?.displayName ?? name}
+        avatarUrl={author?.avatarUrl ?? null}
+        size={22}
+      />
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
         {name}
       </Text>

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Account, UserAvatar } from '@/features/session';
+import { Text } from '@/shared/components';
+import { sizes, spacing } from '@/shared/constants/theme';
+
+export interface AccountIdentityProps {
+  account: Account;
+}
+
+export function AccountIdentity({ account }: AccountIdentityProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <UserAvatar
+        name={account.displayName}
+        avatarUrl={account.avatarUrl}
+        size={sizes.touchTarget}
+      />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {account.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {account.email}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Icon, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
+import { spacing } from '@/shared/constants/theme';
+import { getErrorMessage } from '@/shared/utils/errors';
+
+const MARK_SIZE = 96;
+
+export interface SignInStepProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  error?: Error | null;
+  /** Without it, the header closes the screen. */
+  onBack?: () => void;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+export function SignInStep(props: SignInStepProps): ReactElement {
+  const { icon, title, message, error, onBack, footer, children } = props;
+  return (
+    <Screen
+      header={<ScreenHeader leading={onBack ? 'back' : 'close'} onLeadingPress={onBack} />}
+      footer={footer}
+    >
+      <View style={styles.mark}>
+        <View style={StyleSheet.absoluteFill}>
+          <RingsMark size={MARK_SIZE} />
+        </View>
+        <Icon icon={icon} />
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
+      {children}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { width: MARK_SIZE, height: MARK_SIZE, alignItems: 'center', justifyContent: 'center' },
+  texts: { gap: spacing.sm },
+});

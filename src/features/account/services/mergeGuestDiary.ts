@@ -1,0 +1,92 @@
+import { eq } from 'drizzle-orm';
+
+import { reservePhotoPaths } from '@/features/photos/core';
+import { deleteRecordsPermanently } from '@/features/sync/core';
+import {
+  drafts,
+  type Photo,
+  photos,
+  reminders,
+  selectRows,
+  storeRows,
+  type Tree,
+  trees,
+  visits,
+} from '@/lib/db';
+import { deleteDiary, type Diary } from '@/lib/diary';
+
+type StoredFiles = Pick<Photo, 'id' | 'localPath' | 'thumbnailPath'>;
+
+/** Copies to the same relative paths. A file that is already missing must not stop the others. */
+async function copyFiles(source: Diary, target: Diary, files: StoredFiles[]): Promise<void> {
+  for (const { id, localPath, thumbnailPath } of files) {
+    reservePhotoPaths(target, id);
+    for (const path of [localPath, thumbnailPath]) {
+      if (path !== null && (await source.files.getByteCount(path)) !== null) {
+        await target.files.copyFrom(source.files.getUri(path), path);
+      }
+    }
+  }
+}
+
+/** Copies the unsaved photos. With `shouldKeepTrees` false, each one starts a new tree. */
+export async function copyDrafts(
+  source: Diary,
+  target: Diary,
+  shouldKeepTrees: boolean,
+): Promise<void> {
+  for (const draft of await source.database.read.select().from(drafts)) {
+    await copyFiles(
+      source,
+      target,
+      draft.photos.map((photo) => photo.file),
+    );
+    const copy = { ...draft, treeId: shouldKeepTrees ? draft.treeId : null };
+    await target.database.write((tx) => tx.insert(drafts).values(copy).onConflictDoNothing());
+  }
+}
+
+/** A guest's rows were never pushed, so they arrive with every group pending. */
+async function copyTree(guest: Diary, target: Diary, tree: Tree): Promise<void> {
+  const { read } = guest.database;
+  const visitRows = await read.select().from(visits).where(eq(visits.treeId, tree.id));
+  const reminderRows = await read.select().from(reminders).where(eq(reminders.treeId, tree.id));
+  const joinedRows = await read
+    .select({ photo: photos })
+    .from(visits)
+    .innerJoin(photos, eq(photos.visitId, visits.id))
+    .where(eq(visits.treeId, tree.id));
+  const photoRows = joinedRows.map(({ photo }) => photo);
+
+  await copyFiles(guest, target, photoRows);
+  const authoredRows = visitRows.map((visit) => ({
+    ...visit,
+    authorId: target.userId,
+    deletedBy: visit.deletedAt === null ? null : target.userId,
+  }));
+  await target.database.write(async (tx) => {
+    await storeRows(tx, 'tree', [{ ...tree, ownerId: target.userId }], 'insert');
+    await storeRows(tx, 'visit', authoredRows, 'insert');
+    await storeRows(tx, 'photo', photoRows, 'insert');
+    for (const reminder of reminderRows) {
+      await tx.insert(reminders).values(reminder).onConflictDoNothing();
+    }
+  });
+}
+
+/**
+ * Moves the guest diary into `target`, keeping the ids. It moves one tree at a time, so it needs
+ * little free space, and a second run continues an interrupted one.
+ */
+export async function mergeGuestDiary(guest: Diary, target: Diary): Promise<void> {
+  await copyDrafts(guest, target, true);
+  await guest.database.write((tx) => tx.delete(drafts));
+  for (const tree of await guest.database.read.select().from(trees)) {
+    const [earlierCopy] = await selectRows(target.database.read, 'tree', [tree.id]);
+    if (earlierCopy === undefined) {
+      await copyTree(guest, target, tree);
+    }
+    await deleteRecordsPermanently(guest, { treeIds: [tree.id] });
+  }
+  await deleteDiary(guest);
+}

@@ -1,0 +1,18 @@
+import { callApi, saveSession } from '@/features/session/core';
+import type { Diary } from '@/lib/diary';
+
+import { scheduleDiaryRemoval, stopGuestMerge } from './diaryHandover';
+
+/** Switches to the guest diary. The account's diary stays on the device unless `shouldRemoveDiary`. */
+export async function signOut(
+  { platform, userId }: Diary,
+  { shouldRemoveDiary }: { shouldRemoveDiary: boolean },
+): Promise<void> {
+  await stopGuestMerge(platform);
+  if (shouldRemoveDiary) {
+    await scheduleDiaryRemoval(platform, userId);
+  }
+  // Signing out works offline: a token that is not revoked is held by no one, and expires.
+  void Promise.allSettled([callApi(platform, (api) => api.request('delete', '/auth/session', {}))]);
+  await saveSession(platform, { account: null, token: null });
+}
