@@ -28,6 +28,7 @@ export function MarkerIconCapture({
   return (
     <View
       ref={viewRef}
+      testID="marker-icon"
       aria-hidden
       collapsable={false}
       onLayout={hasPhoto ? undefined : captureIcon}

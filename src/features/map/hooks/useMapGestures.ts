@@ -35,7 +35,6 @@ export function useMapGestures(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('map-pan')
     .averageTouches(true)
     .minDistance(TAP_MAX_DISTANCE / 2)
     .onBegin(() => cancelAnimation(camera))
@@ -60,7 +59,6 @@ export function useMapGestures(
     .onStart(({ x, y }) => animateTo(zoomCamera(camera.get(), DOUBLE_TAP_FACTOR, { x, y }, size)));
 
   const singleTap = Gesture.Tap()
-    .withTestId('map-tap')
     .maxDistance(TAP_MAX_DISTANCE)
     .onStart((tap) => {
       const { x, y, unitsPerPoint } = camera.get();

@@ -4,10 +4,21 @@ import type { Coordinates } from '@/shared/types/geo';
 import type { Size } from '@/shared/types/size';
 import { getDistanceMeters } from '@/shared/utils/geo';
 
-const NEARBY_DISTANCE_METERS = 30_000;
+/** The map shows the trees within the first of these distances that reaches a neighbour. */
+const NEARBY_DISTANCES_METERS = [30_000, 200_000];
 /** Far enough out to show the neighbouring towns. */
 export const REGION_ZOOM = 11;
 const MAX_FITTED_ZOOM = 16;
+
+function listNearbyTrees(center: Coordinates, trees: Coordinates[]): Coordinates[] {
+  for (const distanceMeters of NEARBY_DISTANCES_METERS) {
+    const nearbyTrees = trees.filter((tree) => getDistanceMeters(center, tree) <= distanceMeters);
+    if (nearbyTrees.some((tree) => tree !== center)) {
+      return nearbyTrees;
+    }
+  }
+  return [];
+}
 
 /** Centres on `center`, as closely as shows the trees near it. With no centre, shows the world. */
 export function getCenteredCamera(
@@ -18,9 +29,7 @@ export function getCenteredCamera(
   if (center === undefined) {
     return WORLD_CAMERA;
   }
-  const nearbyTrees = trees.filter(
-    (tree) => getDistanceMeters(center, tree) <= NEARBY_DISTANCE_METERS,
-  );
+  const nearbyTrees = listNearbyTrees(center, trees);
   // With each tree mirrored through the centre, the fit is symmetric around it.
   const mirroredTrees = nearbyTrees.map(({ lat, lng }) => ({
     lat: 2 * center.lat - lat,

@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestDiary, createTestTree, createTestVisit } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+
+jest.mock('react-native-view-shot', () => ({
+  captureRef: () => Promise.reject(new Error('Failed to snapshot view')),
+}));
+
+async function openReview() {
+  const diary = await createTestDiary();
+  await createTestVisit(diary, await createTestTree(diary), {
+    takenAtLocal: '2025-04-21T10:00:00',
+  });
+  await renderApp(diary.platform, '/review');
+  await screen.findByLabelText('1 tree met');
+}
+
+it('opens on the latest year with a visit', async () => {
+  await openReview();
+
+  expect(screen.getByRole('heading', { name: '2025 in trees' })).toBeOnTheScreen();
+});
+
+it('says so when the chosen year has no visits', async () => {
+  await openReview();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Year: 2025' }));
+  fireEvent.press(await screen.findByRole('radio', { name: '2026' }));
+
+  expect(await screen.findByText('No visits in this year')).toBeOnTheScreen();
+});
+
+it('shows an error when the image cannot be made', async () => {
+  await openReview();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share the year' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share image' }));
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
