@@ -8,8 +8,8 @@ import { refineTransform } from './refineTransform';
 
 const MEDIUM_CANDIDATE_COUNT = 6;
 const FINE_CANDIDATE_COUNT = 2;
-/** Unrelated photos, and wrong matches of related ones, reach about 2.5. */
-const MIN_CONFIDENCE = 3.2;
+/** Unrelated photos, and wrong matches of related ones, reach about 3. */
+const MIN_CONFIDENCE = 3.5;
 /** A quick match below this confidence may be a near miss, so the thorough search runs too. */
 const CONCLUSIVE_CONFIDENCE = 5;
 const MIN_SIDE_PX = 64;

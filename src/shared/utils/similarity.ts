@@ -21,6 +21,7 @@ export const IDENTITY: Similarity = { scale: 1, rotationDeg: 0, translateX: 0, t
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function transformPoint(transform: Similarity, { x, y }: Point): Point {
+  'worklet';
   const cos = transform.scale * Math.cos(transform.rotationDeg * RADIANS_PER_DEGREE);
   const sin = transform.scale * Math.sin(transform.rotationDeg * RADIANS_PER_DEGREE);
   return {
@@ -31,6 +32,7 @@ export function transformPoint(transform: Similarity, { x, y }: Point): Point {
 
 /** Returns the transform that applies `inner` first, then `outer`. */
 export function composeTransforms(outer: Similarity, inner: Similarity): Similarity {
+  'worklet';
   const translation = transformPoint(outer, { x: inner.translateX, y: inner.translateY });
   return {
     scale: outer.scale * inner.scale,

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useAlignmentMenuActions } from '@/features/alignment';
 import { PhotoViewerScreen } from '@/features/visits';
 import { ImmersiveTheme } from '@/shared/components';
 
 export default function PhotoViewerRoute(): ReactElement {
+  const getVisitMenuActions = useAlignmentMenuActions();
   return (
     <ImmersiveTheme>
-      <PhotoViewerScreen />
+      <PhotoViewerScreen getVisitMenuActions={getVisitMenuActions} />
     </ImmersiveTheme>
   );
 }

@@ -1,6 +1,11 @@
-import type { Photo } from '@/lib/db';
+import type { Photo, PhotoAlignment } from '@/lib/db';
 import type { Size } from '@/shared/types/size';
-import { IDENTITY, type Similarity } from '@/shared/utils/similarity';
+import {
+  composeTransforms,
+  IDENTITY,
+  invertTransform,
+  type Similarity,
+} from '@/shared/utils/similarity';
 
 export type AlignablePhoto = Pick<Photo, 'id' | 'width' | 'height' | 'alignment'>;
 
@@ -28,4 +33,25 @@ export function findMainFrameId(photos: AlignablePhoto[]): string | undefined {
 export function normalizeSize({ width, height }: Size): Size {
   const shortEdge = Math.min(width, height);
   return { width: width / shortEdge, height: height / shortEdge };
+}
+
+/** Returns the alignment of a photo that `transform` maps onto `reference`. */
+export function buildAlignment(
+  reference: AlignablePhoto,
+  transform: Similarity,
+  source: PhotoAlignment['source'],
+): PhotoAlignment {
+  return {
+    ...composeTransforms(getFrameTransform(reference), transform),
+    source,
+    referenceFrameId: getFrameId(reference),
+  };
+}
+
+/** Maps `photo` onto `reference`. Photos of different frames are only centred on each other. */
+export function getRelativeTransform(photo: AlignablePhoto, reference: AlignablePhoto): Similarity {
+  if (getFrameId(photo) !== getFrameId(reference)) {
+    return IDENTITY;
+  }
+  return composeTransforms(invertTransform(getFrameTransform(reference)), getFrameTransform(photo));
 }
