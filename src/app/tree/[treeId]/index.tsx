@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { useAlignmentMenuActions } from '@/features/alignment';
 import { COMPARE_ACTIONS } from '@/features/compare';
 import { TreeReminders } from '@/features/reminders';
+import { timelapseAction } from '@/features/timelapse';
 import { type TreeAction, TreeScreen } from '@/features/trees';
 
-const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS];
+const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS, timelapseAction];
 
 export default function TreeRoute(): ReactElement {
+  const getVisitMenuActions = useAlignmentMenuActions();
   return (
-    <TreeScreen actions={ACTIONS} renderSection={({ tree }) => <TreeReminders tree={tree} />} />
+    <TreeScreen
+      actions={ACTIONS}
+      getVisitMenuActions={getVisitMenuActions}
+      renderSection={({ tree }) => <TreeReminders tree={tree} />}
+    />
   );
 }

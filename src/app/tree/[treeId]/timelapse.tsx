@@ -1,0 +1,1 @@
+export { TimelapseScreen as default } from '@/features/timelapse';

@@ -1,0 +1,2 @@
+export { TimelapseScreen } from './screens/TimelapseScreen';
+export { timelapseAction } from './timelapseAction';
