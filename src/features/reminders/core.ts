@@ -1,0 +1,1 @@
+export { rebuildSchedule } from './services/rebuildSchedule';
