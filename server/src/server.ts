@@ -6,14 +6,19 @@ import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
+import { assertMigrated } from './db/migrate.ts';
 import { createDependencies } from './dependencies.ts';
 import { startScheduler } from './jobs/scheduler.ts';
+import { MINUTE_MS } from './time.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Longer than the 60 s of common load balancers, so that they close an idle connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Lets the largest photo arrive over a link of 250 kbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Stops accepting connections and waits for requests in flight, up to SHUTDOWN_TIMEOUT_MS. */
 async function closeHttpServer(server: Server): Promise<void> {
@@ -29,10 +34,12 @@ export async function runServer(config: Config): Promise<void> {
   const dependencies = createDependencies(config);
   const { db, logger } = dependencies;
 
+  await assertMigrated(db);
   const scheduler = await startScheduler(dependencies);
 
   const handleRequest = getRequestListener(createApp(dependencies).fetch);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
+  const timeouts = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS };
+  const server = createServer(timeouts, (request, response) => {
     void handleRequest(request, response);
   });
   await once(server.listen(config.PORT, config.HOST), 'listening');

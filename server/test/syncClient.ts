@@ -7,7 +7,7 @@ import {
   type PushStatus,
   type RemovalReason,
 } from '../src/modules/sync/schemas.ts';
-import type { TestClient } from './testServer.ts';
+import type { TestClient } from './client.ts';
 
 async function readSuccess(response: Response): Promise<unknown> {
   if (!response.ok)
@@ -44,7 +44,7 @@ export function uploadPhotoFile(
   file: Uint8Array,
 ): Promise<Response> {
   return user.request('POST', `/photos?photoId=${photoId}`, {
-    body: file,
+    body: file as Uint8Array<ArrayBuffer>,
     headers: { 'Content-Type': 'image/jpeg' },
   });
 }

@@ -11,19 +11,11 @@ import { parseConfig } from '../src/config.ts';
 import { createDependencies, type Dependencies } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
 import { createAccount } from './accounts.ts';
+import { buildRequestInit, type TestClient } from './client.ts';
 import { generateDatabaseUrl } from './database.ts';
 import { FakeClock, FakeMailer } from './fakes.ts';
 
-export interface RequestOptions {
-  json?: unknown;
-  body?: RequestInit['body'];
-  headers?: Record<string, string>;
-  clientAddress?: string;
-}
-
-export interface TestClient {
-  request(method: string, url: string, options?: RequestOptions): Promise<Response>;
-}
+export type { RequestOptions, TestClient } from './client.ts';
 
 export interface TestUser extends TestClient {
   id: string;
@@ -72,17 +64,11 @@ export async function createTestServer(settings: Record<string, string> = {}): P
 
   function createClient(token?: string): TestClient {
     return {
-      async request(method, url, { json, body, headers, clientAddress = '192.0.2.1' } = {}) {
-        const init = {
-          method,
-          body: json === undefined ? body : JSON.stringify(json),
-          headers: {
-            ...(token !== undefined && { Authorization: `Bearer ${token}` }),
-            ...(json !== undefined && { 'Content-Type': 'application/json' }),
-            ...headers,
-          },
+      async request(method, url, options) {
+        const init = buildRequestInit(method, token, options);
+        const bindings = {
+          incoming: { socket: { remoteAddress: options?.clientAddress ?? '192.0.2.1' } },
         };
-        const bindings = { incoming: { socket: { remoteAddress: clientAddress } } };
         return app.request(new URL(url, config.PUBLIC_URL), init, bindings);
       },
     };

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -17,6 +18,7 @@ export function createDatabase(url: string, poolSize: number, logger: Logger): D
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Releases the row locks of a replica that disappeared without closing its connections.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Other zones print historical offsets with seconds, which Date cannot parse.

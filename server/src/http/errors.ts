@@ -77,7 +77,11 @@ export function toApiError(error: unknown): ApiError {
 }
 
 export function handleError(error: Error, c: Context<AppEnv>): Response {
-  const { code, message, status, retryAfterSeconds } = toApiError(error);
+  // Reading the body of a dropped connection throws, which is routine on a phone network.
+  const isClientGone = c.req.raw.signal.aborted && error.message === 'aborted';
+  const { code, message, status, retryAfterSeconds } = isClientGone
+    ? new ApiError('invalid_request', 'The request body is incomplete.')
+    : toApiError(error);
   if (status >= 500) c.var.dependencies.logger.error({ error }, 'request failed');
   if (retryAfterSeconds !== undefined) c.header('Retry-After', String(retryAfterSeconds));
   return c.json({ code, message }, status);

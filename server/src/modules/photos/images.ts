@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../../http/errors.ts';
@@ -14,6 +15,10 @@ const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
 
 // No image is decoded twice, so libvips' operation cache would only hold memory.
 sharp.cache(false);
+
+// sharp shares libuv's four threads with file and DNS calls. Queueing here keeps a burst of uploads
+// from delaying those calls, and bounds the memory of decoded pixels.
+const limitDecoding = pLimit(3);
 
 function throwInvalidImage(cause?: unknown): never {
   throw new ApiError('invalid_image', 'The file is not a complete JPEG image.', { cause });
@@ -33,32 +38,34 @@ async function openJpeg(jpeg: Uint8Array): Promise<Sharp> {
 }
 
 /** Decodes `jpeg` once, at display size, and encodes both variants from those pixels. */
-export async function renderVariants(
-  jpeg: Uint8Array,
-): Promise<{ display: Buffer; thumbnail: Buffer }> {
-  const image = await openJpeg(jpeg);
-  const { data, info } = await image
-    .resize(DISPLAY_SIZE_PX, DISPLAY_SIZE_PX, FIT_INSIDE)
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwInvalidImage);
+export function renderVariants(jpeg: Uint8Array): Promise<{ display: Buffer; thumbnail: Buffer }> {
+  return limitDecoding(async () => {
+    const image = await openJpeg(jpeg);
+    const { data, info } = await image
+      .resize(DISPLAY_SIZE_PX, DISPLAY_SIZE_PX, FIT_INSIDE)
+      .raw()
+      .toBuffer({ resolveWithObject: true })
+      .catch(throwInvalidImage);
 
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  const [display, thumbnail] = await Promise.all([
-    sharp(data, { raw }).jpeg(JPEG_OPTIONS).toBuffer(),
-    sharp(data, { raw })
-      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, FIT_INSIDE)
-      .jpeg(JPEG_OPTIONS)
-      .toBuffer(),
-  ]);
-  return { display, thumbnail };
+    const raw = { width: info.width, height: info.height, channels: info.channels };
+    const [display, thumbnail] = await Promise.all([
+      sharp(data, { raw }).jpeg(JPEG_OPTIONS).toBuffer(),
+      sharp(data, { raw })
+        .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, FIT_INSIDE)
+        .jpeg(JPEG_OPTIONS)
+        .toBuffer(),
+    ]);
+    return { display, thumbnail };
+  });
 }
 
-export async function renderAvatar(jpeg: Uint8Array): Promise<Buffer> {
-  const image = await openJpeg(jpeg);
-  return image
-    .resize(AVATAR_SIZE_PX, AVATAR_SIZE_PX)
-    .jpeg(JPEG_OPTIONS)
-    .toBuffer()
-    .catch(throwInvalidImage);
+export function renderAvatar(jpeg: Uint8Array): Promise<Buffer> {
+  return limitDecoding(async () => {
+    const image = await openJpeg(jpeg);
+    return image
+      .resize(AVATAR_SIZE_PX, AVATAR_SIZE_PX)
+      .jpeg(JPEG_OPTIONS)
+      .toBuffer()
+      .catch(throwInvalidImage);
+  });
 }

@@ -39,6 +39,17 @@ describe('a manual alignment', () => {
     expect(await pullRecord(owner, photo.id)).toMatchObject({ groups: { alignment: MANUAL } });
   });
 
+  it('is cleared by a newer null', async () => {
+    const { keeper, photo } = await createKeeperVisit();
+
+    await pushAccepted(keeper, buildEdit(photo, 'alignment', MANUAL, EDITED_AT));
+    await pushAccepted(keeper, buildEdit(photo, 'alignment', { alignment: null }, EDITED_AGAIN_AT));
+
+    expect(await pullRecord(keeper, photo.id)).toMatchObject({
+      groups: { alignment: { alignment: null } },
+    });
+  });
+
   it('replaces a newer automatic one that arrived first', async () => {
     const { owner, keeper, photo } = await createKeeperVisit();
 
