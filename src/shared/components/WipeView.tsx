@@ -93,7 +93,7 @@ export function WipeView({
           </Animated.View>
         </Animated.View>
         <Animated.View style={[styles.divider, { backgroundColor: colors.onPhoto }, dividerStyle]}>
-          <View style={[styles.handle, { backgroundColor: colors.onPhoto }]}>
+          <View testID="wipe-handle" style={[styles.handle, { backgroundColor: colors.onPhoto }]}>
             <Icon icon={ChevronsLeftRight} color="onPhotoInverse" />
           </View>
         </Animated.View>
