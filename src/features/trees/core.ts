@@ -6,3 +6,4 @@ export { treeNameSchema } from './schema';
 export { countTrees, listSortedTrees } from './services/treeList';
 export { deleteTree } from './services/treeMutations';
 export { canEditTree } from './utils/treePermissions';
+export { getTreeOverview } from './services/treeOverview';

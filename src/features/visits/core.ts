@@ -6,3 +6,4 @@ export { listVisitCovers, type VisitCover } from './services/visitCovers';
 export { deleteVisit, moveVisit, updateVisit } from './services/visitMutations';
 export { countVisitsByOtherAuthors, listVisitDays } from './services/visitStatistics';
 export { groupPhotosByDay, type VisitPhotos } from './utils/groupPhotosByDay';
+export { buildGrowthRings } from './utils/growthRings';

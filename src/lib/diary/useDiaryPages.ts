@@ -1,15 +1,16 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 
+import { PAGE_SIZE } from '@/shared/constants/limits';
 import type { PageRange } from '@/shared/types/paging';
 
 import type { Diary } from './diary';
 import { getDiaryQueryKey, useDiary } from './hooks';
 
-const PAGE_SIZE = 30;
-
 export interface DiaryPages<Item> {
   /** The items of all loaded pages; `undefined` until the first one has loaded. */
   data: Item[] | undefined;
+  /** `data` still belongs to the previous key. */
+  isPlaceholderData: boolean;
   error: Error | null;
   refetch: () => unknown;
   /** Does nothing after the last page. */
@@ -22,7 +23,7 @@ export function useDiaryPages<Item>(
   readPage: (diary: Diary, range: PageRange) => Promise<Item[]>,
 ): DiaryPages<Item> {
   const diary = useDiary();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isPlaceholderData, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: getDiaryQueryKey(diary, key),
     queryFn: ({ pageParam }) => readPage(diary, { limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
@@ -45,5 +46,5 @@ export function useDiaryPages<Item>(
     }
   }
 
-  return { data, error, refetch, loadNextPage };
+  return { data, isPlaceholderData, error, refetch, loadNextPage };
 }

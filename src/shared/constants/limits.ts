@@ -11,3 +11,6 @@ export const MAX_TIMELAPSE_VISITS = 500;
 /** Timelapse and export are refused below this much free space. */
 export const MIN_FREE_BYTES = 200_000_000;
 export const DELETION_RETENTION_DAYS = 30;
+
+/** Rows that a list reads from the database at a time. */
+export const PAGE_SIZE = 30;

@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDiaryQuery } from '@/lib/diary/hooks';
@@ -42,6 +42,10 @@ export function TreeListScreen({
   const pages = useDiaryPages(['treeList', sortOrder], (diary, range) =>
     listSortedTrees(diary, sortOrder, range),
   );
+  const [loadedSortOrder, setLoadedSortOrder] = useState(sortOrder);
+  if (loadedSortOrder !== sortOrder && !pages.isPlaceholderData) {
+    setLoadedSortOrder(sortOrder);
+  }
   const { data: counts } = useDiaryQuery(['treeCounts', now], countTrees, {
     placeholderData: keepPreviousData,
   });
@@ -95,7 +99,7 @@ export function TreeListScreen({
           ) : (
             <FlashList
               // A new order starts at the top.
-              key={sortOrder}
+              key={loadedSortOrder}
               data={summaries}
               numColumns={2}
               keyExtractor={({ tree }) => tree.id}
