@@ -26,6 +26,7 @@ import { IframeHiddenPage } from './mediaWorker/IframeHiddenPage';
 export function createDevPlatform(): Platform {
   return {
     apiUrl: `${location.origin}${API_PATH}`,
+    appearance: { setColorScheme() {} },
     backgroundTask: fakeBackgroundTask,
     clock: { getNow: getDeviceTime },
     crashReporter: consoleCrashReporter,

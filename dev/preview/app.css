@@ -37,6 +37,28 @@ textarea {
   outline: none;
 }
 
+/* react-native-web draws an old Android switch and ignores `thumbColor` while it is on. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-inline-start: 2px !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-inline-start: -29px !important;
+  }
+}
+
 /* react-native-safe-area-context measures the insets as the padding of this element. */
 body > div[style*='safe-area-inset-top'] {
   padding: 54px 0 34px !important;

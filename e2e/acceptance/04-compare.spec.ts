@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { expect, SAMPLE_TREES, test } from '../harness';
+import { expect, test } from '../harness';
 
 const STRIP_WIDTH = 24;
 
@@ -16,10 +16,17 @@ async function readStrip(page: Page, fraction: number) {
 
 test('dragging the handle wipes between two dated visits', async ({ openPhone }) => {
   const phone = await openPhone({
-    trees: [{ ...SAMPLE_TREES[0], visits: [{ date: '2025-01-16' }, { date: '2025-07-27' }] }],
+    trees: [
+      {
+        name: 'Maple',
+        lat: 51.4,
+        lng: -2.3,
+        visits: [{ date: '2025-01-16' }, { date: '2025-07-27' }],
+      },
+    ],
   });
   const { page } = phone;
-  await phone.openTree(SAMPLE_TREES[0].name);
+  await phone.openTree('Maple');
   await page.getByRole('button', { name: 'Compare' }).click();
   await expect(page.getByText('16 Jan 2025', { exact: true })).toBeVisible();
   await expect(page.getByText('27 Jul 2025', { exact: true })).toBeVisible();

@@ -1,13 +1,13 @@
 import { captureScreen, expect, SAMPLE_TREES, test } from '../harness';
 
-const [oak] = SAMPLE_TREES;
+const maples = SAMPLE_TREES.find(({ name }) => name === 'The brook maples')!;
 const LONG_NAME =
   'The enormous old beech at the far end of the lane behind my grandmother’s cottage';
 
 test('Compare and then-and-now', async ({ openPhone }) => {
   const phone = await openPhone({
     trees: [
-      { ...oak, visits: [oak.visits[0], ...oak.visits.slice(1, 6)] },
+      maples,
       {
         name: LONG_NAME,
         lat: 51.4,
@@ -20,8 +20,9 @@ test('Compare and then-and-now', async ({ openPhone }) => {
   const { page } = phone;
   const shareButton = page.getByRole('button', { name: 'Share image' });
 
-  await phone.openTree(oak.name, '/compare');
-  await page.getByRole('button', { name: 'Visit on 18 Jan 2024' }).click();
+  await phone.openTree(maples.name, '/compare');
+  await page.getByRole('radio', { name: 'Now' }).click();
+  await page.getByRole('button', { name: 'Visit on 27 Jul 2025' }).click();
   await captureScreen(page, 'compare');
 
   await page.getByRole('button', { name: 'Share then & now' }).click();

@@ -4,6 +4,7 @@ test('onboarding, settings and an unknown link', async ({ openPhone }) => {
   const phone = await openPhone({ isFreshInstall: true, path: '/settings' });
   const { page } = phone;
 
+  await expect(page.getByText('Meet a tree.')).toBeVisible();
   await captureScreen(page, 'welcome');
   await page.getByRole('button', { name: 'Start my diary' }).click();
   for (const permission of ['camera', 'location', 'notifications']) {

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import { createMediaWorker } from '@/lib/mediaWorker/createMediaWorker';
 import type { Platform } from '@/lib/platform';
@@ -34,6 +35,7 @@ export function createNativePlatform(): Platform {
   return {
     ...createMediaWorker(WebViewHiddenPage),
     apiUrl: settings.apiUrl,
+    appearance: Appearance,
     backgroundTask: createBackgroundTask(crashReporter),
     clock: { getNow: () => new Date() },
     crashReporter,

@@ -24,6 +24,7 @@ function createDefaultPlatform(directory: string) {
   const platform = {
     // Port 0 can't be connected to, so a test reaches no server unless it names one.
     apiUrl: 'http://127.0.0.1:0',
+    appearance: { setColorScheme() {} },
     backgroundTask: { register: async () => {} },
     clock: createFakeClock('2027-01-10T12:00:00Z'),
     crashReporter: { setEnabled() {}, reportError: (error) => void reportedErrors.push(error) },

@@ -1,3 +1,4 @@
+export type * from './appearance';
 export type * from './backgroundTask';
 export type * from './camera';
 export type * from './clock';

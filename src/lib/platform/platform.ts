@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { SystemAppearance } from './appearance';
 import type { BackgroundTask } from './backgroundTask';
 import type { CameraViewProps } from './camera';
 import type { Clock } from './clock';
@@ -27,6 +28,7 @@ import type { SqlDriver } from './sqlDriver';
 export interface Platform {
   /** The origin of the Leafback server, without a trailing slash. */
   apiUrl: string;
+  appearance: SystemAppearance;
   backgroundTask: BackgroundTask;
   clock: Clock;
   crashReporter: CrashReporter;

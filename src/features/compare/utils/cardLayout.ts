@@ -2,8 +2,9 @@ import type { Size } from '@/shared/types/size';
 
 export type Arrangement = 'sideBySide' | 'stacked';
 
-/** The measurements of the then-and-now card, in hundredths of its width. */
-export const CARD_UNITS = { width: 100, padding: 2.5, gap: 1.2, footerHeight: 10 };
+/** The measurements of the then-and-now card, in units that scale with it. */
+const WIDTH_UNITS: Record<Arrangement, number> = { sideBySide: 100, stacked: 72 };
+export const CARD_UNITS = { padding: 2.5, gap: 1.2, footerHeight: 10 };
 
 export interface CardLayout extends Size {
   arrangement: Arrangement;
@@ -23,7 +24,8 @@ export function getCardLayout(
   photoAspectRatio: number,
   bounds: Size,
 ): CardLayout {
-  const { width, padding, gap, footerHeight } = CARD_UNITS;
+  const { padding, gap, footerHeight } = CARD_UNITS;
+  const width = WIDTH_UNITS[arrangement];
   const isStacked = arrangement === 'stacked';
   const contentWidth = width - 2 * padding;
   const photoWidth = isStacked ? contentWidth : (contentWidth - gap) / 2;

@@ -19,6 +19,16 @@ it('applies the dark theme at once', async () => {
   expect(screen.getByText('Settings')).toHaveStyle({ color: '#ECEFE6' });
 });
 
+it("applies the theme to the system's pickers too", async () => {
+  const platform = createFakePlatform();
+  const setColorScheme = jest.spyOn(platform.appearance, 'setColorScheme');
+  await renderApp(platform, '/settings');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+});
+
 it.each([
   { row: 'Default reminder', option: 'Monthly', index: 3, expected: { defaultReminderDays: 30 } },
   { row: 'Units', option: 'Imperial', index: 1, expected: { units: 'imperial' } },

@@ -19,7 +19,7 @@ export const settingsStrings = {
       credits: [
         {
           name: 'GeoNames',
-          description: 'Town names, filtered by population · CC BY 4.0',
+          description: 'Selected town names · CC BY 4.0',
           url: 'https://www.geonames.org/about.html',
         },
         {
