@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDiaryHandover } from '@/features/account';
 import { useBackgroundAlignment } from '@/features/alignment';
 import { OrphanedFileCleanup } from '@/features/photos';
 import { useReminderSchedule, useReminderTaps } from '@/features/reminders';
@@ -7,6 +8,7 @@ import { useAutomaticSync } from '@/features/sync';
 
 /** The work that runs while a diary is open. It restarts when the account changes. */
 export function DiaryTasks(): ReactElement {
+  useDiaryHandover();
   useAutomaticSync();
   useBackgroundAlignment();
   useReminderSchedule();

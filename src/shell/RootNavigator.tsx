@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, Stack } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { OnboardingScreen } from '@/features/onboarding';
 import { useDiary } from '@/lib/diary/hooks';
@@ -10,10 +10,17 @@ import { DiaryTasks } from './DiaryTasks';
 export function RootNavigator(): ReactElement {
   const { userId } = useDiary();
   const hasCompletedOnboarding = usePreference('hasCompletedOnboarding');
+  const [shouldSignIn, setShouldSignIn] = useState(false);
+
+  useEffect(() => {
+    if (hasCompletedOnboarding && shouldSignIn) {
+      router.push('/sign-in');
+    }
+  }, [hasCompletedOnboarding, shouldSignIn]);
 
   // Onboarding is not a route, so the link that launched the app opens once it is complete.
   if (!hasCompletedOnboarding) {
-    return <OnboardingScreen />;
+    return <OnboardingScreen onSignInChoice={setShouldSignIn} />;
   }
   return (
     <>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AccountCard } from '@/features/account';
 import { SettingsScreen } from '@/features/settings';
 
 export default function SettingsRoute(): ReactElement {
-  return <SettingsScreen />;
+  return <SettingsScreen accountCard={<AccountCard />} />;
 }

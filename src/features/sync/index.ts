@@ -1,4 +1,5 @@
 export { BackupStatusLine } from './components/BackupStatusLine';
+export { OriginalDownload } from './components/OriginalDownload';
 export { SyncBanner } from './components/SyncBanner';
 export { UploadStatus } from './components/UploadStatus';
 export * from './core';

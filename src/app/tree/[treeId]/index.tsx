@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAlignmentMenuActions } from '@/features/alignment';
 import { COMPARE_ACTIONS } from '@/features/compare';
 import { TreeReminders } from '@/features/reminders';
+import { UploadStatus, useSyncRefresh } from '@/features/sync';
 import { timelapseAction } from '@/features/timelapse';
 import { type TreeAction, TreeScreen } from '@/features/trees';
 
@@ -10,10 +11,13 @@ const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS, timelapseAction];
 
 export default function TreeRoute(): ReactElement {
   const getVisitMenuActions = useAlignmentMenuActions();
+  const refresh = useSyncRefresh();
   return (
     <TreeScreen
       actions={ACTIONS}
       getVisitMenuActions={getVisitMenuActions}
+      renderVisitStatus={({ photos }) => <UploadStatus photos={photos} />}
+      onRefresh={refresh}
       renderSection={({ tree }) => <TreeReminders tree={tree} />}
     />
   );

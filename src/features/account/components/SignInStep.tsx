@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Icon, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Banner, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
 import { spacing } from '@/shared/constants/theme';
 import { getErrorMessage } from '@/shared/utils/errors';
 
-const MARK_SIZE = 96;
+const MARK_SIZE = 120;
 
 export interface SignInStepProps {
   icon: LucideIcon;
@@ -27,10 +27,7 @@ export function SignInStep(props: SignInStepProps): ReactElement {
       footer={footer}
     >
       <View style={styles.mark}>
-        <View style={StyleSheet.absoluteFill}>
-          <RingsMark size={MARK_SIZE} />
-        </View>
-        <Icon icon={icon} />
+        <RingsMark size={MARK_SIZE} icon={icon} />
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant="display">
@@ -45,6 +42,6 @@ export function SignInStep(props: SignInStepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mark: { width: MARK_SIZE, height: MARK_SIZE, alignItems: 'center', justifyContent: 'center' },
+  mark: { alignSelf: 'flex-start' },
   texts: { gap: spacing.sm },
 });

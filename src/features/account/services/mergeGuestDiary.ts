@@ -4,11 +4,14 @@ import { reservePhotoPaths } from '@/features/photos/core';
 import { deleteRecordsPermanently } from '@/features/sync/core';
 import {
   drafts,
+  type Entity,
+  type EntityRows,
   type Photo,
   photos,
   reminders,
   selectRows,
   storeRows,
+  type Transaction,
   type Tree,
   trees,
   visits,
@@ -46,6 +49,22 @@ export async function copyDrafts(
   }
 }
 
+/** An interrupted merge may have inserted some of the rows already. */
+async function insertMissingRows<E extends Entity>(
+  tx: Transaction,
+  entity: E,
+  rows: EntityRows[E][],
+): Promise<void> {
+  const existingRows = await selectRows(
+    tx,
+    entity,
+    rows.map((row) => row.id),
+  );
+  const existingIds = new Set(existingRows.map((row) => row.id));
+  const missingRows = rows.filter((row) => !existingIds.has(row.id));
+  await storeRows(tx, entity, missingRows, 'insert');
+}
+
 /** A guest's rows were never pushed, so they arrive with every group pending. */
 async function copyTree(guest: Diary, target: Diary, tree: Tree): Promise<void> {
   const { read } = guest.database;
@@ -65,9 +84,9 @@ async function copyTree(guest: Diary, target: Diary, tree: Tree): Promise<void> 
     deletedBy: visit.deletedAt === null ? null : target.userId,
   }));
   await target.database.write(async (tx) => {
-    await storeRows(tx, 'tree', [{ ...tree, ownerId: target.userId }], 'insert');
-    await storeRows(tx, 'visit', authoredRows, 'insert');
-    await storeRows(tx, 'photo', photoRows, 'insert');
+    await insertMissingRows(tx, 'tree', [{ ...tree, ownerId: target.userId }]);
+    await insertMissingRows(tx, 'visit', authoredRows);
+    await insertMissingRows(tx, 'photo', photoRows);
     for (const reminder of reminderRows) {
       await tx.insert(reminders).values(reminder).onConflictDoNothing();
     }
@@ -82,10 +101,7 @@ export async function mergeGuestDiary(guest: Diary, target: Diary): Promise<void
   await copyDrafts(guest, target, true);
   await guest.database.write((tx) => tx.delete(drafts));
   for (const tree of await guest.database.read.select().from(trees)) {
-    const [earlierCopy] = await selectRows(target.database.read, 'tree', [tree.id]);
-    if (earlierCopy === undefined) {
-      await copyTree(guest, target, tree);
-    }
+    await copyTree(guest, target, tree);
     await deleteRecordsPermanently(guest, { treeIds: [tree.id] });
   }
   await deleteDiary(guest);

@@ -14,18 +14,26 @@ const FACTS = [
   { icon: Smartphone, text: onboardingStrings.offline },
 ];
 /** The height that the text and the buttons need, at the default text size. */
-const RESERVED_HEIGHT = 440;
+const RESERVED_HEIGHT = 490;
 const MIN_ILLUSTRATION_SIZE = 170;
 
 export interface WelcomeStepProps {
   onStart: () => void;
+  onSignIn: () => void;
 }
 
-export function WelcomeStep({ onStart }: WelcomeStepProps): ReactElement {
+export function WelcomeStep({ onStart, onSignIn }: WelcomeStepProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const availableSize = Math.min(width - spacing.xl, height - RESERVED_HEIGHT);
   return (
-    <Screen footer={<Button label={onboardingStrings.start} onPress={onStart} />}>
+    <Screen
+      footer={
+        <>
+          <Button label={onboardingStrings.start} onPress={onStart} />
+          <Button label={onboardingStrings.signIn} variant="ghost" onPress={onSignIn} />
+        </>
+      }
+    >
       <View style={styles.illustration}>
         <WelcomeIllustration size={Math.max(availableSize, MIN_ILLUSTRATION_SIZE)} />
       </View>

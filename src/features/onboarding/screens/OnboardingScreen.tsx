@@ -9,7 +9,12 @@ import { WelcomeStep } from '../components/WelcomeStep';
 
 const PERMISSION_KINDS = ['camera', 'location', 'notifications'] as const;
 
-export function OnboardingScreen(): ReactElement {
+export interface OnboardingScreenProps {
+  /** Reports whether sign-in should open once the permission steps are done. */
+  onSignInChoice: (shouldSignIn: boolean) => void;
+}
+
+export function OnboardingScreen({ onSignInChoice }: OnboardingScreenProps): ReactElement {
   const updatePreferences = useUpdatePreferences();
   // Step 0 is the welcome; each later step asks for one permission.
   const [step, setStep] = useState(0);
@@ -31,8 +36,13 @@ export function OnboardingScreen(): ReactElement {
     }
   }
 
+  function leaveWelcome(shouldSignIn: boolean): void {
+    onSignInChoice(shouldSignIn);
+    goToNextStep();
+  }
+
   if (permissionKind === undefined) {
-    return <WelcomeStep onStart={goToNextStep} />;
+    return <WelcomeStep onStart={() => leaveWelcome(false)} onSignIn={() => leaveWelcome(true)} />;
   }
   return (
     <PermissionStep

@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { router, useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapCanvas, MapControls, type MapPin } from '@/features/map';
@@ -24,9 +24,11 @@ import { TreePreviewCard } from './TreePreviewCard';
 
 export interface TreeMapProps {
   pins: MapPin[];
+  /** Shown under the search bar. `style` makes it float over the map. */
+  renderBanner: (style: ViewStyle) => ReactElement;
 }
 
-export function TreeMap({ pins }: TreeMapProps): ReactElement {
+export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const mapRef = useRef<MapHandle>(null);
   const devicePosition = useDevicePosition(useIsFocused());
@@ -71,6 +73,7 @@ export function TreeMap({ pins }: TreeMapProps): ReactElement {
         style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
       >
         <MapTopBar />
+        {renderBanner(styles.floating)}
         <DraftBanner style={styles.floating} />
         <View pointerEvents="none" style={styles.fill} />
         <MapControls mapRef={mapRef} devicePosition={devicePosition} locateZoom={REGION_ZOOM} />

@@ -5,10 +5,12 @@ import { useDiary, useDiaryQuery } from '@/lib/diary/hooks';
 import { QueryBoundary } from '@/shared/components';
 import { useTheme } from '@/shared/hooks/useTheme';
 
-import { TreeMap } from '../components/TreeMap';
+import { TreeMap, type TreeMapProps } from '../components/TreeMap';
 import { listTreePins } from '../services/treePins';
 
-export function TreeMapScreen(): ReactElement {
+export type TreeMapScreenProps = Pick<TreeMapProps, 'renderBanner'>;
+
+export function TreeMapScreen({ renderBanner }: TreeMapScreenProps): ReactElement {
   const { colors } = useTheme();
   const { userId } = useDiary();
   const pinsQuery = useDiaryQuery(['treePins'], listTreePins);
@@ -16,7 +18,7 @@ export function TreeMapScreen(): ReactElement {
   return (
     <View style={[styles.screen, { backgroundColor: colors.mapLand }]}>
       <QueryBoundary query={pinsQuery} skeleton={<View />}>
-        {(pins) => <TreeMap key={userId} pins={pins} />}
+        {(pins) => <TreeMap key={userId} pins={pins} renderBanner={renderBanner} />}
       </QueryBoundary>
     </View>
   );

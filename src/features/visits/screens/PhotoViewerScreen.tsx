@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useDiaryQuery } from '@/lib/diary/hooks';
 import { QueryBoundary, Screen, ScreenHeader } from '@/shared/components';
@@ -8,14 +8,19 @@ import { MissingVisitView } from '../components/MissingVisitView';
 import { PhotoViewer } from '../components/PhotoViewer';
 import { useVisitDetails } from '../hooks/useVisitDetails';
 import type { GetVisitMenuActions } from '../hooks/useVisitMenu';
-import { listTreePhotos } from '../services/treePhotos';
+import { listTreePhotos, type TreePhoto } from '../services/treePhotos';
 
 export interface PhotoViewerScreenProps {
   getVisitMenuActions?: GetVisitMenuActions;
+  /** Mounted for the photo that is showing. */
+  PhotoTask: ComponentType<{ photo: TreePhoto }>;
 }
 
 /** Opens on the route's photo, or its visit's cover, and pages through the whole tree. */
-export function PhotoViewerScreen({ getVisitMenuActions }: PhotoViewerScreenProps): ReactElement {
+export function PhotoViewerScreen({
+  getVisitMenuActions,
+  PhotoTask,
+}: PhotoViewerScreenProps): ReactElement {
   const parameters = useLocalSearchParams<{ visitId: string; photoId?: string }>();
   const [selection, setSelection] = useState(parameters);
   const details = useVisitDetails(selection.visitId);
@@ -29,13 +34,16 @@ export function PhotoViewerScreen({ getVisitMenuActions }: PhotoViewerScreenProp
 
   if (details.data && photos.data && photo) {
     return (
-      <PhotoViewer
-        details={details.data}
-        photos={photos.data}
-        photo={photo}
-        onPhotoChange={({ id, visitId }) => setSelection({ visitId, photoId: id })}
-        getExtraActions={getVisitMenuActions}
-      />
+      <>
+        <PhotoTask photo={photo} />
+        <PhotoViewer
+          details={details.data}
+          photos={photos.data}
+          photo={photo}
+          onPhotoChange={({ id, visitId }) => setSelection({ visitId, photoId: id })}
+          getExtraActions={getVisitMenuActions}
+        />
+      </>
     );
   }
 

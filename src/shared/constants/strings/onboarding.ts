@@ -3,6 +3,7 @@ export const onboardingStrings = {
   privacy: 'Your trees are private unless you share them.',
   offline: 'Your diary stays on this phone and works without signal.',
   start: 'Start my diary',
+  signIn: 'I already have an account',
   continue: 'Continue',
   skip: 'Not now',
   progress: (step: number, stepCount: number): string => `Step ${step} of ${stepCount}`,
