@@ -5,7 +5,10 @@ import { createInterface } from 'node:readline';
 /** Node's arguments for running the server from source, or as `npm run build` compiled it. */
 const ENTRY_ARGUMENTS = { source: ['--import=tsx', 'src/main.ts'], build: ['dist/main.js'] };
 
+const ERROR_LEVEL = 50;
+
 interface LogEntry {
+  level: number;
   msg: string;
   port?: number;
   route?: string;
@@ -36,6 +39,7 @@ export async function startServerProcess(
   const logEvents = new EventEmitter();
   createInterface({ input: child.stdout }).on('line', (line) => {
     const logEntry = JSON.parse(line) as LogEntry;
+    if (logEntry.level >= ERROR_LEVEL) console.error(line);
     logEvents.emit(logEntry.msg, logEntry);
   });
 

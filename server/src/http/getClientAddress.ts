@@ -8,7 +8,7 @@ import type { AppEnv } from './router.ts';
  * the last TRUSTED_PROXY_COUNT entries are outside the client's control.
  */
 export function getClientAddress<Env extends AppEnv>(c: Context<Env>): string {
-  const proxyCount = c.var.dependencies.config.TRUSTED_PROXY_COUNT;
+  const proxyCount = c.get('dependencies').config.TRUSTED_PROXY_COUNT;
   const forwardedAddresses = c.req.header('X-Forwarded-For')?.split(',') ?? [];
   const forwardedAddress = proxyCount > 0 ? forwardedAddresses.at(-proxyCount) : undefined;
   return forwardedAddress?.trim() ?? getConnInfo(c).remote.address ?? 'unknown';
