@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
@@ -7,7 +7,12 @@ import { writePhotoMetadata } from '@/features/photos/utils/writePhotoMetadata';
 import { paintScene, type SceneOptions } from '../test/generatedScenes';
 import { expect, type Phone, test } from './harness';
 
-const TREE = { name: 'Thicket', lat: 51.4, lng: -2.6, visits: [{ date: '2024-06-01' }] as [{ date: string }] };
+const TREE = {
+  name: 'Thicket',
+  lat: 51.4,
+  lng: -2.6,
+  visits: [{ date: '2024-06-01' }] as [{ date: string }],
+};
 /** Where the two photos of a side-by-side image are, in pixels. */
 const PHOTO = { lefts: [54, 1093], top: 54, width: 1013 };
 
@@ -38,7 +43,7 @@ async function shareImage(phone: Phone, arrangement: string) {
   await expect(shareButton).toHaveAttribute('aria-busy', 'false');
   await shareButton.click();
   const { bytes } = await phone.waitForSharedFile();
-  (await import('node:fs')).writeFileSync('/tmp/ui-img-'+test.info().title.length+'.jpg', bytes);
+  await writeFile(test.info().outputPath('then-and-now.jpg'), bytes);
   return bytes;
 }
 
@@ -53,11 +58,16 @@ async function findRedOffsets(image: Buffer, left: number, y: number) {
   );
 }
 
-test('the trunk of two hand-held photos is at the same place in both halves', async ({ openPhone }) => {
+test('the trunk of two hand-held photos is at the same place in both halves', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ trees: [TREE] });
   await importPhotos(phone, [
     createScenePhoto('2020-01-16', { season: 'winter' }),
-    createScenePhoto('2026-07-27', { season: 'summer', offset: { translateX: 0.08, rotationDeg: 4 } }),
+    createScenePhoto('2026-07-27', {
+      season: 'summer',
+      offset: { translateX: 0.08, rotationDeg: 4 },
+    }),
   ]);
   await expect(phone.page.getByText('Lined up', { exact: true })).toBeVisible();
 
@@ -80,7 +90,9 @@ test('a photo with an orientation tag is upright in the image', async ({ openPho
   expect(await findRedOffsets(image, PHOTO.lefts[0]!, 40)).toContain(40);
 });
 
-test('a stacked image of a portrait and a landscape photo is 2160 px high and has no tags', async ({ openPhone }) => {
+test('a stacked image of a portrait and a landscape photo is 2160 px high and has no tags', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ trees: [TREE] });
   await importPhotos(phone, [
     createScenePhoto('2020-01-16', { seed: 1 }),
@@ -89,5 +101,10 @@ test('a stacked image of a portrait and a landscape photo is 2160 px high and ha
 
   const { format, height, exif, xmp } = await sharp(await shareImage(phone, 'Stacked')).metadata();
 
-  expect({ format, height, exif, xmp }).toEqual({ format: 'jpeg', height: 2160, exif: undefined, xmp: undefined });
+  expect({ format, height, exif, xmp }).toEqual({
+    format: 'jpeg',
+    height: 2160,
+    exif: undefined,
+    xmp: undefined,
+  });
 });
