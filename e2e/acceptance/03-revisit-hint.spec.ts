@@ -1,5 +1,6 @@
 import type { SampleTree } from '../../dev/samples/sampleTree';
 import { expect, type Phone, SAMPLE_TREES, test } from '../harness';
+import { importLandscapePhoto } from '../harness/importLandscapePhoto';
 
 const TREE: SampleTree = { ...SAMPLE_TREES[0], visits: [{ date: '2026-08-09', headingDeg: 90 }] };
 
@@ -32,20 +33,20 @@ test('preview and overlay cover the same 3:4 area of a tall screen', async ({ op
   expect(previewBox).toEqual(await findOverlay(phone).boundingBox());
 });
 
-test('a landscape photo prompts to turn the phone, then fills the frame', async ({ openPhone }) => {
-  const phone = await openPhone({ trees: [TREE], device: { rollDeg: -90 } });
+test('a landscape photo fills the frame, with a prompt to turn the phone', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ trees: [TREE] });
   const { page } = phone;
-  await openRevisit(phone);
-  await expect(page.getByText('Hold your phone upright')).toBeVisible();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Save visit' }).click();
-  await phone.setState({ rollDeg: 0 });
+  await importLandscapePhoto(phone, TREE.name);
 
-  await page.getByRole('button', { name: 'Revisit' }).click();
+  await openRevisit(phone);
 
   await expect(page.getByText('Turn your phone sideways')).toBeVisible();
   const overlayBox = await page.getByRole('img', { name: /^Overlay/ }).boundingBox();
   expect(overlayBox).toMatchObject({ width: 390, height: 520 });
+  await phone.setState({ rollDeg: -90 });
+  await expect(page.getByText('Turn your phone sideways')).toBeHidden();
 });
 
 test('a revisit that is killed before saving returns and can be finished', async ({

@@ -1,4 +1,5 @@
 import { captureScreen, expect, SAMPLE_TREES, test } from '../harness';
+import { importLandscapePhoto } from '../harness/importLandscapePhoto';
 
 const [TREE] = SAMPLE_TREES;
 
@@ -25,15 +26,27 @@ test('Revisit', async ({ openPhone }) => {
   await phone.setState({ rollDeg: 0 });
   await expect(page.getByText('Lined up')).toBeVisible();
   await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('textbox', { name: 'Note (optional)' }).fill('Acorns are forming.');
+  await expect(page.getByText('What did you notice?')).toBeVisible();
   await captureScreen(page, 'note');
 
+  await page.getByRole('textbox', { name: 'Note (optional)' }).fill('Acorns are forming.');
   await page.getByRole('button', { name: 'Retake' }).click();
   await captureScreen(page, 'discard');
 
   await phone.launch();
   await expect(page.getByText('Finish this visit')).toBeVisible();
   await captureScreen(page, 'recovered');
+
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 120 } });
+  await captureScreen(page, 'leave');
+});
+
+test('Revisit after a landscape import', async ({ openPhone }) => {
+  const phone = await openPhone({ trees: [{ ...TREE, visits: [TREE.visits[0]] }] });
+  await importLandscapePhoto(phone, TREE.name);
+  await phone.openTree(TREE.name, '/revisit');
+  await expect(phone.page.getByText('Turn your phone sideways')).toBeVisible();
+  await captureScreen(phone.page, 'landscape');
 });
 
 test('New tree', async ({ openPhone }) => {

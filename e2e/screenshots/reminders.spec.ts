@@ -7,7 +7,7 @@ test('Reminders', async ({ openPhone }) => {
   const { page } = phone;
   const row = page.getByRole('button', { name: /Reminders/ });
   await phone.openTree(TREE.name);
-  await row.scrollIntoViewIfNeeded();
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'row');
 
   await row.click();

@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
   error: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
   toolbar: {
     minHeight: sizes.touchTarget,
-    marginVertical: spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: spacing.screen,
     paddingHorizontal: spacing.screen,
   },
   shutterRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.lg },

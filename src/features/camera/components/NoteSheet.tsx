@@ -1,13 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { discardDraft, updateDraft } from '@/features/visits';
 import type { Draft } from '@/lib/db';
 import { useDiaryMutation } from '@/lib/diary/hooks';
-import { Banner, Button, ConfirmSheet, FormTextField, Sheet, Text } from '@/shared/components';
+import {
+  ActionSheet,
+  Banner,
+  Button,
+  ConfirmSheet,
+  FormTextField,
+  Sheet,
+  Text,
+} from '@/shared/components';
 import { MAX_NOTE_LENGTH } from '@/shared/constants/limits';
 import { cameraStrings } from '@/shared/constants/strings/camera';
+import { spacing } from '@/shared/constants/theme';
+import { useGoBack } from '@/shared/hooks/useGoBack';
 import { getErrorMessage } from '@/shared/utils/errors';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 import { getDeviceCaptureTime } from '@/shared/utils/localTime';
@@ -28,9 +42,11 @@ export interface NoteSheetProps {
   onSaved: () => void;
 }
 
-/** Finishes a draft. It is open until the draft is saved or discarded. */
+/** Finishes a draft. What is typed goes into the draft, so leaving loses nothing. */
 export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isFocused = useIsFocused();
+  const goBack = useGoBack(`/tree/${treeId}`);
+  const [question, setQuestion] = useState<'leave' | 'retake' | null>(null);
   const { control, getValues, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(revisitFormSchema),
     defaultValues: { note: draft.note },
@@ -43,7 +59,7 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
   const { mutate: autosave, error: autosaveError } = useDiaryMutation((diary, note: string) =>
     updateDraft(diary, draft.id, { note }),
   );
-  const error = save.error ?? autosaveError ?? (isConfirming ? null : discard.error);
+  const error = save.error ?? autosaveError ?? discard.error;
 
   useEffect(() => {
     const throttled = throttleCalls(() => autosave(getValues('note')), AUTOSAVE_INTERVAL_MS);
@@ -52,7 +68,7 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
 
   function handleRetake(): void {
     if (isRecovered || getValues('note').trim() !== '') {
-      setIsConfirming(true);
+      setQuestion('retake');
     } else {
       discard.mutate();
     }
@@ -65,10 +81,10 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
   return (
     <>
       <Sheet
-        isOpen
+        isOpen={isFocused}
         title={isRecovered ? strings.recoveredTitle : strings.title}
         canSwipeToClose={false}
-        onClose={() => setIsConfirming(true)}
+        onClose={() => setQuestion('leave')}
       >
         {isRecovered && <Text color="textSecondary">{strings.recoveredMessage(draftDate)}</Text>}
         <FormTextField
@@ -80,15 +96,38 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
           multiline
         />
         {error !== null && <Banner tone="danger" message={getErrorMessage(error)} />}
-        <Button
-          label={strings.save}
-          isLoading={save.isPending || save.isSuccess}
-          onPress={handleSubmit(({ note }) => save.mutate(note))}
-        />
-        <Button label={strings.retake} variant="secondary" onPress={handleRetake} />
+        <View style={styles.buttons}>
+          <Button label={strings.retake} variant="secondary" onPress={handleRetake} />
+          <Button
+            label={strings.save}
+            isLoading={save.isPending || save.isSuccess}
+            onPress={handleSubmit(({ note }) => save.mutate(note))}
+            style={styles.saveButton}
+          />
+        </View>
       </Sheet>
+      <ActionSheet
+        isOpen={question === 'leave'}
+        title={strings.leaveTitle}
+        actions={[
+          {
+            label: strings.finishLater,
+            description: strings.finishLaterHint,
+            icon: Clock,
+            onPress: goBack,
+          },
+          {
+            label: strings.discard,
+            description: strings.discardMessage,
+            icon: Trash2,
+            isDestructive: true,
+            onPress: () => discard.mutate(),
+          },
+        ]}
+        onClose={() => setQuestion(null)}
+      />
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={question === 'retake'}
         title={strings.discardTitle}
         message={strings.discardMessage}
         confirmLabel={strings.discard}
@@ -97,8 +136,13 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
         isLoading={discard.isPending}
         error={discard.error}
         onConfirm={() => discard.mutate()}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setQuestion(null)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  saveButton: { flex: 1 },
+});

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { PhotoImage } from '@/features/photos';
 import { IconButton, Screen, ScreenHeader, showToast, Slider } from '@/shared/components';
 import { cameraStrings } from '@/shared/constants/strings/camera';
+import { radii } from '@/shared/constants/theme';
 
 import { useCapture } from '../hooks/useCapture';
 import type { Revisit } from '../services/getRevisit';
@@ -56,14 +57,14 @@ export function RevisitCamera({
   );
 
   if (draft !== null) {
+    const photo = draft.photos[0]?.file ?? null;
     return (
       <Screen layout="fixed" header={header}>
         <PhotoImage
-          photo={draft.photos[0]?.file ?? null}
+          photo={photo}
           variant="full"
-          contentFit="contain"
           accessibilityLabel={cameraStrings.note.photo}
-          style={styles.draftPhoto}
+          style={[styles.draftPhoto, photo && { aspectRatio: photo.width / photo.height }]}
         />
         <NoteSheet
           key={draft.id}
@@ -115,5 +116,5 @@ export function RevisitCamera({
 
 const styles = StyleSheet.create({
   // The note sheet covers the lower half of the screen.
-  draftPhoto: { height: '54%' },
+  draftPhoto: { height: '48%', maxWidth: '100%', alignSelf: 'center', borderRadius: radii.card },
 });

@@ -169,6 +169,16 @@ describe('a draft from an earlier launch', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('First buds');
   });
 
+  it('stays when the user chooses to finish later', async () => {
+    await renderRevisit();
+    fireEvent(await screen.findByLabelText('Finish this visit'), 'accessibilityEscape');
+
+    fireEvent.press(screen.getByRole('button', { name: /Finish later/ }));
+
+    expect(await screen.findByRole('button', { name: 'Revisit' })).toBeOnTheScreen();
+    expect(await listDrafts(diary)).toHaveLength(1);
+  });
+
   it('is discarded only after a confirmation', async () => {
     await renderRevisit();
     await pressButton('Retake');

@@ -48,5 +48,8 @@ export const cameraStrings = {
     discardMessage: 'The photo and its note won’t be added to your diary.',
     discard: 'Discard',
     keep: 'Keep it',
+    leaveTitle: 'This visit isn’t saved yet',
+    finishLater: 'Finish later',
+    finishLaterHint: 'It will be waiting when you revisit this tree.',
   },
 };
