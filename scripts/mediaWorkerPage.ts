@@ -9,8 +9,8 @@ export function buildPageFile(): string {
     bundle: true,
     minify: true,
     write: false,
-    // The first versions with WebCodecs.
-    target: ['safari16.4', 'chrome94'],
+    // The first versions with both WebCodecs and the canvas's `roundRect`.
+    target: ['safari16.4', 'chrome99'],
   });
   const script = outputFiles.map(({ text }) => text).join('');
   const html = `<!doctype html><meta charset="utf-8"><script>${script}</script>`;

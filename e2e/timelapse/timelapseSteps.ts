@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { writePhotoMetadata } from '@/features/photos/utils/writePhotoMetadata';
+
+import { expect, type Phone } from '../harness';
+
+export const TREE_NAME = 'Garden oak';
+/** Aligning and encoding use the processor for longer than a screen takes to appear. */
+export const MEDIA_TIMEOUT = { timeout: 120_000 };
+
+/** Imports `jpegs` as a new tree, one a month from January 2025, each with a position. */
+export async function importTree(phone: Phone, jpegs: Uint8Array[]): Promise<void> {
+  const { page } = phone;
+  for (const [index, jpeg] of jpegs.entries()) {
+    const tagged = writePhotoMetadata(jpeg, {
+      takenAtLocal: new Date(Date.UTC(2025, index, 15, 10)).toISOString().slice(0, 19),
+      utcOffsetMinutes: 0,
+      location: { lat: 51.50736, lng: -0.12776 },
+      photoId: `photo-${index}`,
+    });
+    await phone.addLibraryPhoto({ fileName: `photo-${index}.jpg`, bytes: Buffer.from(tagged) });
+  }
+  await phone.navigate('/import');
+  for (const index of jpegs.keys()) {
+    await page.getByRole('checkbox', { name: `photo-${index}.jpg` }).click();
+  }
+  await page.getByRole('button', { name: `Continue with ${jpegs.length} photos` }).click();
+  await page.getByLabel('Name', { exact: true }).fill(TREE_NAME);
+  await page.getByRole('button', { name: 'Save tree' }).click();
+  await expect(page.getByRole('button', { name: 'Timelapse' })).toBeVisible();
+}
+
+/** Makes and shares the video from the Timelapse screen, and returns the shared file. */
+export async function shareTimelapse(phone: Phone) {
+  await phone.page.getByRole('button', { name: 'Make timelapse' }).click();
+  await phone.page.getByRole('button', { name: 'Share video' }).click(MEDIA_TIMEOUT);
+  return phone.waitForSharedFile();
+}
+
+export interface Frame {
+  width: number;
+  height: number;
+  getColor(x: number, y: number): number[];
+}
+
+/** Plays `mp4` in Chromium, and returns the frame at each time at a quarter of its size. */
+export async function readVideo(page: Page, mp4: Buffer, timesSeconds: number[]) {
+  const { frames, ...video } = await page.evaluate(
+    async ([base64, times]) => {
+      const element = document.createElement('video');
+      const waitForEvent = (type: string) =>
+        new Promise((resolve, reject) => {
+          element.addEventListener(type, resolve, { once: true });
+          element.onerror = () => reject(new Error(element.error?.message));
+        });
+      element.src = URL.createObjectURL(
+        await (await fetch(`data:video/mp4;base64,${base64}`)).blob(),
+      );
+      await waitForEvent('loadeddata');
+      const { duration, videoWidth, videoHeight } = element;
+      const [width, height] = [Math.floor(videoWidth / 4), Math.floor(videoHeight / 4)];
+      const context = new OffscreenCanvas(width, height).getContext('2d')!;
+      const images = [];
+      for (const time of times) {
+        element.currentTime = time;
+        await waitForEvent('seeked');
+        context.drawImage(element, 0, 0, width, height);
+        images.push({
+          width,
+          height,
+          rgba: new Uint8Array(context.getImageData(0, 0, width, height).data),
+        });
+      }
+      return { duration, width: videoWidth, height: videoHeight, frames: images };
+    },
+    [mp4.toString('base64'), timesSeconds] as const,
+  );
+  return {
+    ...video,
+    frames: frames.map(({ width, height, rgba }): Frame => ({
+      width,
+      height,
+      getColor: (x, y) => [...rgba.subarray(4 * (y * width + x)).subarray(0, 3)],
+    })),
+  };
+}
+
+/** Rounds each channel to off or on: red is `#f00`. */
+export function toPrimaryColor(color: number[]): string {
+  return `#${color.map((channel) => (channel > 127 ? 'f' : '0')).join('')}`;
+}
