@@ -1,17 +1,19 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Button, Chip, Screen, ScreenHeader, Text } from '@/shared/components';
 import { importStrings as strings } from '@/shared/constants/strings/import';
 import { spacing } from '@/shared/constants/theme';
 import { getLocalDay } from '@/shared/utils/localTime';
+import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
-import type { ImportGroup } from '../types';
+import type { ImportGroup, ImportSource } from '../types';
 import { getGroupName } from '../utils/describeGroup';
 import type { Destination } from '../utils/editGroups';
-import { type Selection, togglePhotos } from '../utils/togglePhotos';
+import { areAllSelected, type Selection, togglePhotos } from '../utils/togglePhotos';
 import { DestinationSheet } from './DestinationSheet';
-import { PhotoGrid } from './PhotoGrid';
+import { COLUMN_COUNT, PhotoRow } from './PhotoRow';
 
 interface GroupPhotosProps {
   group: ImportGroup;
@@ -30,6 +32,10 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
   }));
   const isEmpty = selection.size === 0;
 
+  function toggle(toggledPhotos: ImportSource[]): void {
+    setSelection(togglePhotos(selection, toggledPhotos));
+  }
+
   function moveSelection(destination: Destination): void {
     onMove(new Set(selection.keys()), destination);
     onClose();
@@ -47,25 +53,33 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
               variant="secondary"
               isDisabled={isEmpty}
               onPress={() => moveSelection({ kind: 'leftOut' })}
-              style={styles.action}
+              style={styles.fill}
             />
           )}
           <Button
             label={strings.groupPhotos.move}
             isDisabled={isEmpty}
             onPress={() => setIsChoosingTree(true)}
-            style={styles.action}
+            style={styles.fill}
           />
         </View>
       }
     >
-      <Text variant="caption" color="textSecondary" style={styles.hint}>
-        {strings.groupPhotos.hint}
-      </Text>
-      <PhotoGrid
-        photos={photos}
-        selection={selection}
-        onToggle={(toggled) => setSelection(togglePhotos(selection, toggled))}
+      <View style={styles.intro}>
+        <Text variant="caption" color="textSecondary" style={styles.fill}>
+          {strings.groupPhotos.hint}
+        </Text>
+        <Chip
+          label={areAllSelected(selection, photos) ? strings.deselectAll : strings.selectAll}
+          onPress={() => toggle(photos)}
+        />
+      </View>
+      <FlashList
+        data={splitIntoChunks(photos, COLUMN_COUNT)}
+        extraData={selection}
+        renderItem={({ item }) => (
+          <PhotoRow photos={item} selection={selection} showsDates onToggle={toggle} />
+        )}
       />
       <DestinationSheet
         isOpen={isChoosingTree}
@@ -80,7 +94,13 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  intro: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  fill: { flex: 1 },
 });

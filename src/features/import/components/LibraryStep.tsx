@@ -54,10 +54,9 @@ export function LibraryStep({
       layout="fixed"
       header={<ScreenHeader leading="close" title={targetTree?.name ?? importStrings.title} />}
       footer={
-        hasAccess && (
+        selection.size > 0 && (
           <Button
-            label={selection.size === 0 ? strings.choosePhotos : getButtonLabel(selection.size)}
-            isDisabled={selection.size === 0}
+            label={getButtonLabel(selection.size)}
             onPress={() => onContinue([...selection.values()])}
           />
         )

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, Text, Touchable } from '@/shared/components';
+import { MAX_IMPORT_PHOTOS } from '@/shared/constants/limits';
 import { importStrings as strings } from '@/shared/constants/strings/import';
 import { sizes, spacing } from '@/shared/constants/theme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
@@ -56,14 +58,23 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
 
   return (
     <>
-      {years.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.yearBar}
-          contentContainerStyle={styles.years}
-        >
-          {years.map((year) => (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.yearBar}
+        contentContainerStyle={styles.years}
+      >
+        {photos.length <= MAX_IMPORT_PHOTOS && (
+          <Chip
+            role="checkbox"
+            label={strings.library.allPhotos(photos.length)}
+            icon={CheckCheck}
+            isSelected={areAllSelected(selection, photos)}
+            onPress={() => onToggle(photos)}
+          />
+        )}
+        {years.length > 1 &&
+          years.map((year) => (
             <Chip
               key={year}
               label={year}
@@ -71,8 +82,7 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
               onPress={() => scrollToYear(year)}
             />
           ))}
-        </ScrollView>
-      )}
+      </ScrollView>
       <FlashList
         ref={listRef}
         data={rows}

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Touchable } from '@/shared/components';
+import { Icon, Text, Touchable } from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
 import { radii, shadows, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
@@ -17,11 +17,17 @@ export const COLUMN_COUNT = 3;
 interface PhotoRowProps {
   photos: LibraryPhoto[];
   selection: Selection;
+  showsDates?: boolean;
   onToggle: (photos: LibraryPhoto[]) => void;
 }
 
 /** One row of a grid of photos that can be selected. */
-export function PhotoRow({ photos, selection, onToggle }: PhotoRowProps): ReactElement {
+export function PhotoRow({
+  photos,
+  selection,
+  showsDates = false,
+  onToggle,
+}: PhotoRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -51,6 +57,11 @@ export function PhotoRow({ photos, selection, onToggle }: PhotoRowProps): ReactE
                 {isSelected && <Icon icon={Check} color="onPrimary" size={15} />}
               </View>
             </SourceImage>
+            {showsDates && (
+              <Text variant="small" color="textSecondary" style={styles.date}>
+                {formatLocalDate(photo.day)}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -64,6 +75,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: spacing.screen - CELL_PADDING },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
   image: { borderRadius: radii.small },
+  date: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   outline: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: radii.small },
   check: {
     position: 'absolute',

@@ -73,12 +73,15 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   }
 
   function beginTask(task: ImportProgress['task'], sources: ImportSource[]): Required<TaskOptions> {
+    const controller = new AbortController();
+    controllerRef.current = controller;
     function onProgress(doneCount: number): void {
-      setStep({ name: 'progress', progress: { task, sources, doneCount } });
+      if (!controller.signal.aborted) {
+        setStep({ name: 'progress', progress: { task, sources, doneCount } });
+      }
     }
-    controllerRef.current = new AbortController();
     onProgress(0);
-    return { signal: controllerRef.current.signal, onProgress };
+    return { signal: controller.signal, onProgress };
   }
 
   async function saveGroups(groups: ImportGroup[], skipped: SkippedPhotos): Promise<void> {
@@ -99,8 +102,9 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
     const { draftId, failures: storeFailures } = await createImportDraft(diary, photos, options);
     const failures = [...skipped.failures, ...storeFailures];
     if (draftId === null && options.signal.aborted) {
-      showLibrary();
-    } else if (draftId !== null && failures.length + skipped.duplicateCount === 0) {
+      return;
+    }
+    if (draftId !== null && failures.length + skipped.duplicateCount === 0) {
       router.replace(`/add/details?draftId=${draftId}`);
     } else {
       showResult({
@@ -115,7 +119,7 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   async function readSources(sources: ImportSource[]): Promise<void> {
     const scan = await scanPhotos(diary, sources, beginTask('reading', sources));
     if (scan === null) {
-      return showLibrary();
+      return;
     }
     const { photos, ...skipped } = scan;
     if (photos.length === 0) {
@@ -130,11 +134,19 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
       : setStep({ name: 'review', groups, skipped });
   }
 
+  function stop(): void {
+    controllerRef.current?.abort();
+    // A read can wait on a cloud download, so only saving is awaited, for its result.
+    if (step.name === 'progress' && step.progress.task !== 'saving') {
+      showLibrary();
+    }
+  }
+
   return {
     step,
     start: (sources) => void readSources(sources).catch(showFailure),
     save: (groups, skipped) => void saveGroups(groups, skipped).catch(showFailure),
-    stop: () => controllerRef.current?.abort(),
+    stop,
     showLibrary,
   };
 }

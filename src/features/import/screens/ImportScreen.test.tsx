@@ -100,6 +100,16 @@ it('asks before it discards the changes of a review', async () => {
   expect(await screen.findByText('Go back to your photos?')).toBeOnTheScreen();
 });
 
+it('cancels at once while a photo is still downloading', async () => {
+  const diary = await createDiaryWithLibrary([0]);
+  diary.platform.photoLibrary.getOriginalUri = () => new Promise(() => {});
+  await importWholeLibrary(diary);
+
+  await press('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Continue with 1 photo' })).toBeOnTheScreen();
+});
+
 it('names a file that cannot be added', async () => {
   const diary = await createTestDiary();
   diary.platform.photoLibrary.addAsset(writeTemporaryFile('empty.jpg', new Uint8Array()));

@@ -16,7 +16,7 @@ export const importStrings = {
   deselectAll: 'Deselect all',
   photoLabel: (fileName: string, date: string): string => `${fileName}, ${date}`,
   library: {
-    choosePhotos: 'Choose photos',
+    allPhotos: (count: number): string => `All ${formatPhotoCount(count)}`,
     continueWith: (count: number): string => `Continue with ${formatPhotoCount(count)}`,
     toggleMonth: (action: string, month: string): string => `${action} in ${month}`,
     jumpToYear: (year: string): string => `Go to ${year}`,
@@ -52,7 +52,7 @@ export const importStrings = {
     unnamed: 'Name this tree',
     noPlace: 'No place in these photos',
     noPlaceReason:
-      'Location was off when they were taken, or a photo picker or chat app removed it. One pin covers them all.',
+      'Location was off, or a photo picker or chat app removed it. One pin covers them all.',
     statuses: { new: 'New', existing: 'Existing', needsPin: 'Drop pin', leftOut: 'Left out' },
     statusLabel: (status: string, name: string): string => `${status}: options for ${name}`,
     visitCount: (count: number): string => formatCount(count, 'visit'),
@@ -98,7 +98,7 @@ export const importStrings = {
     title: (count: number): string =>
       count === 0 ? 'Nothing was added' : `Added ${formatPhotoCount(count)}`,
     readyTitle: (count: number): string => `${formatPhotoCount(count)} ready`,
-    trees: (count: number): string => `They’re in ${formatCount(count, 'tree')} of your diary.`,
+    trees: (count: number): string => `They went to ${formatCount(count, 'tree')}.`,
     duplicates: describeDuplicates,
     remaining: (count: number): string =>
       `${formatNumber(count)} still to go. Import the same photos again to finish; nothing is added twice.`,
@@ -107,5 +107,4 @@ export const importStrings = {
     nameTree: 'Name the tree',
     chooseMore: 'Choose more photos',
   },
-  treeMissingTitle: 'This tree is no longer in your diary',
 };
