@@ -2,9 +2,11 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { eq } from 'drizzle-orm';
 import { type Href, router } from 'expo-router';
 
+import { runDiaryHandover } from '@/features/account/services/diaryHandover';
 import { getSessionUserId, sessionStore } from '@/features/session/core';
+import { syncDiary } from '@/features/sync/core';
 import { trees } from '@/lib/db';
-import { openDiary } from '@/lib/diary';
+import { type Diary, openDiary } from '@/lib/diary';
 import type { Platform } from '@/lib/platform';
 
 import { runBackgroundTask } from '../fakes/fakeSystemServices';
@@ -12,6 +14,7 @@ import type { DeviceState } from './deviceState';
 import { deviceStore, setDeviceTime, tapNotification } from './deviceStore';
 import { readFile } from './fileStorage';
 import { addLibraryItem } from './libraryItems';
+import { signInAsTestUser, type TestUser } from './signInAsTestUser';
 
 /** What end-to-end tests call in the app's window. Arguments and results are serialisable. */
 export interface DeviceControls {
@@ -23,6 +26,9 @@ export interface DeviceControls {
   addLibraryPhoto(fileName: string, base64: string, fileTimeMs: number): Promise<void>;
   readFileAsBase64(uri: string): Promise<string>;
   navigate(path: string): void;
+  signIn(user: TestUser): Promise<void>;
+  /** Syncs now, and resolves when no row or file is left to transfer. */
+  syncNow(): Promise<void>;
   getTreeId(name: string): Promise<string>;
 }
 
@@ -33,6 +39,9 @@ declare global {
 }
 
 export function exposeDeviceControls(platform: Platform): void {
+  const openSessionDiary = (): Promise<Diary> =>
+    openDiary(platform, getSessionUserId(sessionStore.getState()));
+
   window.device = {
     getState: deviceStore.getState,
     setState: (patch) => void deviceStore.setState(patch),
@@ -48,8 +57,14 @@ export function exposeDeviceControls(platform: Platform): void {
       return fromByteArray(new Uint8Array(await file.arrayBuffer()));
     },
     navigate: (path) => router.push(path as Href),
+    signIn: (user) => signInAsTestUser(platform, user),
+    async syncNow() {
+      const diary = await openSessionDiary();
+      await runDiaryHandover(diary);
+      await syncDiary(diary);
+    },
     async getTreeId(name) {
-      const { database } = await openDiary(platform, getSessionUserId(sessionStore.getState()));
+      const { database } = await openSessionDiary();
       const tree = await database.read.select().from(trees).where(eq(trees.name, name)).get();
       if (tree === undefined) {
         throw new Error(`The diary has no tree named ${name}`);

@@ -8,6 +8,7 @@ import { Inbox } from './controls/Inbox';
 import { NotificationList, SharedItemList } from './controls/OutputLists';
 import { SensorControls } from './controls/SensorControls';
 import { PermissionControls, SystemControls } from './controls/SystemControls';
+import { TestLogins } from './controls/TestLogins';
 
 const SCREEN_SIZES = {
   '390 × 844': { width: 390, height: 844 },
@@ -50,6 +51,7 @@ function Preview(): ReactElement {
         <SystemControls />
         <PermissionControls />
         <NotificationList />
+        <TestLogins frameRef={frameRef} />
         <Inbox />
         <SharedItemList />
       </aside>

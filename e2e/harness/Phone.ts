@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
@@ -20,6 +21,10 @@ export interface PhoneFile {
   bytes: Buffer;
 }
 
+export function createEmailAddress(): string {
+  return `jo.${randomUUID().slice(0, 8)}@example.com`;
+}
+
 /** One simulated phone. Use the app through `page`, and the device through the methods. */
 export class Phone {
   readonly page: Page;
@@ -40,6 +45,17 @@ export class Phone {
   /** Pushes a route without restarting the app. */
   navigate(path: string): Promise<void> {
     return this.page.evaluate((target) => window.device.navigate(target), path);
+  }
+
+  /** Signs in without the screens, to a new account unless `email` is given. Returns the address. */
+  async signIn(displayName = 'Jo Whitlock', email = createEmailAddress()): Promise<string> {
+    await this.page.evaluate((user) => window.device.signIn(user), { email, displayName });
+    return email;
+  }
+
+  /** Syncs without waiting for the app's own timer. */
+  syncNow(): Promise<void> {
+    return this.page.evaluate(() => window.device.syncNow());
   }
 
   getTreeId(name: string): Promise<string> {

@@ -40,8 +40,8 @@ export async function startRealServer() {
     backUpDatabase: () => runCommand('backUpDatabase'),
     restoreDatabase: () => runCommand('restoreDatabase'),
     listFiles: () => runCommand<string[]>('listFiles'),
-    /** Returns the milliseconds that plain SELECTs of all trees, visits and photos take. */
-    timeSelects: () => runCommand<number>('timeSelects'),
+    /** Reads all trees, visits and photos with plain SELECTs, and discards them. */
+    selectAllRows: () => runCommand('selectAllRows'),
     async stop() {
       child.disconnect();
       await exit;
