@@ -92,7 +92,11 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
       load: (url) => getSamplePhoto(JSON.parse(url.searchParams.get('request') ?? '')),
     },
   };
-  const metroProxy = createProxyServer({ target: `http://localhost:${options.metroPort}` });
+  const metroProxy = createProxyServer({
+    target: `http://localhost:${options.metroPort}`,
+    // On loopback, compressing the bundle takes longer than sending it.
+    headers: { 'accept-encoding': 'identity' },
+  });
   const apiProxy = createProxyServer({ target: `http://127.0.0.1:${options.serverPort}` });
   // The browser then sees what it would see without the proxy: a failed connection.
   metroProxy.on('error', (_error, request) => request.socket.destroy());

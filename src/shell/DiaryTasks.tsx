@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useDiaryHandover } from '@/features/account';
 import { useBackgroundAlignment } from '@/features/alignment';
+import { useExpiredDataCleanup } from '@/features/export';
 import { OrphanedFileCleanup } from '@/features/photos';
 import { useReminderSchedule, useReminderTaps } from '@/features/reminders';
 import { useAutomaticSync } from '@/features/sync';
@@ -11,6 +12,7 @@ export function DiaryTasks(): ReactElement {
   useDiaryHandover();
   useAutomaticSync();
   useBackgroundAlignment();
+  useExpiredDataCleanup();
   useReminderSchedule();
   useReminderTaps();
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAlignmentMenuActions } from '@/features/alignment';
 import { COMPARE_ACTIONS } from '@/features/compare';
+import { getExportMenuAction } from '@/features/export';
 import { TreeReminders } from '@/features/reminders';
 import { UploadStatus, useSyncRefresh } from '@/features/sync';
 import { timelapseAction } from '@/features/timelapse';
@@ -15,6 +16,7 @@ export default function TreeRoute(): ReactElement {
   return (
     <TreeScreen
       actions={ACTIONS}
+      getMenuActions={({ tree }) => [getExportMenuAction(tree.id)]}
       getVisitMenuActions={getVisitMenuActions}
       renderVisitStatus={({ photos }) => <UploadStatus photos={photos} />}
       onRefresh={refresh}

@@ -84,7 +84,11 @@ export async function cloneRecords<PhotoInput extends SourcePhoto>(
       const id = mapId(photo.id);
       const { localPath, thumbnailPath } = await request.storeFiles(photo, id);
       storedPaths.push(localPath, thumbnailPath);
-      const { width, height, contentHash, sourceHash, sortIndex, alignment } = photo;
+      const { width, height, contentHash, sourceHash, sortIndex } = photo;
+      const alignment = photo.alignment && {
+        ...photo.alignment,
+        referenceFrameId: mapId(photo.alignment.referenceFrameId),
+      };
       const file = { width, height, contentHash, sourceHash, localPath, thumbnailPath };
       photos.push({ ...file, id, visitId: mapId(photo.visitId), sortIndex, alignment });
     }

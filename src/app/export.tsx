@@ -1,0 +1,1 @@
+export { GalleryExportScreen as default } from '@/features/export';

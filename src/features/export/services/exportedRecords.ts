@@ -1,0 +1,72 @@
+import { and, count, countDistinct, desc, eq, isNull, type SQL } from 'drizzle-orm';
+
+import { isLiveTree, type Photo, photos, trees, visits } from '@/lib/db';
+import type { Diary } from '@/lib/diary';
+
+import type { RecordCounts } from '../types';
+
+const SAMPLE_PHOTO_COUNT = 3;
+
+export const isLiveVisitInTree = and(eq(visits.treeId, trees.id), isNull(visits.deletedAt));
+export const isLivePhotoInVisit = and(eq(photos.visitId, visits.id), isNull(photos.deletedAt));
+
+function isExportedTree(treeId: string | undefined): SQL | undefined {
+  return and(isLiveTree, treeId === undefined ? undefined : eq(trees.id, treeId));
+}
+
+export interface ExportedPhoto extends Pick<Photo, 'id' | 'localPath'> {
+  takenAtLocal: string;
+  utcOffsetMinutes: number | null;
+  /** The tree's pin, which the user can correct, unlike the position of a visit. */
+  location: { lat: number; lng: number };
+}
+
+/** Returns the live photos of one tree, or of all trees, oldest first. */
+export function listExportedPhotos(diary: Diary, treeId?: string): Promise<ExportedPhoto[]> {
+  return diary.database.read
+    .select({
+      id: photos.id,
+      localPath: photos.localPath,
+      takenAtLocal: visits.takenAtLocal,
+      utcOffsetMinutes: visits.utcOffsetMinutes,
+      location: { lat: trees.lat, lng: trees.lng },
+    })
+    .from(trees)
+    .innerJoin(visits, isLiveVisitInTree)
+    .innerJoin(photos, isLivePhotoInVisit)
+    .where(isExportedTree(treeId))
+    .orderBy(visits.takenAt, visits.id, photos.sortIndex);
+}
+
+export interface ExportSummary extends RecordCounts {
+  /** Set if the summary is of one tree. */
+  treeName: string | null;
+  latestPhotos: Pick<Photo, 'id' | 'localPath' | 'thumbnailPath'>[];
+}
+
+export async function getExportSummary(diary: Diary, treeId?: string): Promise<ExportSummary> {
+  const { read } = diary.database;
+  const totals = await read
+    .select({
+      treeCount: countDistinct(trees.id),
+      visitCount: countDistinct(visits.id),
+      photoCount: count(photos.id),
+      anyTreeName: trees.name,
+    })
+    .from(trees)
+    .leftJoin(visits, isLiveVisitInTree)
+    .leftJoin(photos, isLivePhotoInVisit)
+    .where(isExportedTree(treeId))
+    .get();
+  const latestPhotos = await read
+    .select({ id: photos.id, localPath: photos.localPath, thumbnailPath: photos.thumbnailPath })
+    .from(trees)
+    .innerJoin(visits, isLiveVisitInTree)
+    .innerJoin(photos, isLivePhotoInVisit)
+    .where(isExportedTree(treeId))
+    .orderBy(desc(visits.takenAt))
+    .limit(SAMPLE_PHOTO_COUNT);
+  const { treeCount = 0, visitCount = 0, photoCount = 0, anyTreeName = null } = totals ?? {};
+  const treeName = treeId === undefined ? null : anyTreeName;
+  return { treeCount, visitCount, photoCount, treeName, latestPhotos };
+}
