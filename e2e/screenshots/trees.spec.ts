@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { paintTreePhoto, type TreePhotoOptions } from '../../dev/painter';
 import { captureScreen, expect, SAMPLE_TREES, test } from '../harness';
 
 const LONG_NAME =
@@ -121,4 +122,47 @@ test('Add Tree', async ({ openPhone }) => {
   await captureScreen(page, 'add-details-leave');
   await pressButton(page, /^Finish later/);
   await captureScreen(page, 'list-draft');
+});
+
+test('landscape photo, estimated date, several photos in a visit', async ({ openPhone }) => {
+  const phone = await openPhone({ path: '/trees' });
+  const { page } = phone;
+  const photos: Partial<TreePhotoOptions>[] = [
+    { takenAtLocal: '2024-10-26T10:00:00', seed: 1 },
+    { takenAtLocal: '2024-10-26T10:01:00', seed: 2 },
+    { takenAtLocal: '2024-10-26T10:02:00', seed: 3 },
+    { takenAtLocal: '2024-10-26T10:03:00', seed: 4 },
+    { width: 1200, height: 800, isTagged: false },
+  ];
+  for (const [index, options] of photos.entries()) {
+    const jpeg = await paintTreePhoto({
+      seed: 0,
+      species: 'maple',
+      growth: 0.9,
+      takenAtLocal: '2025-06-14T10:00:00',
+      ...options,
+    });
+    const file = { fileName: `IMG_${index}.jpg`, bytes: Buffer.from(jpeg) };
+    await phone.addLibraryPhoto(file, new Date('2025-06-14T10:00:00Z'));
+  }
+  await phone.navigate('/import');
+  for (const index of photos.keys()) {
+    await page.getByRole('checkbox', { name: `IMG_${index}.jpg` }).click();
+  }
+  await pressButton(page, 'Continue with 5 photos');
+  await page.getByLabel('Name', { exact: true }).fill('Lakeside maple');
+  await captureScreen(page, 'add-details-estimated');
+
+  await pressButton(page, 'Save tree');
+  await page.getByTestId('offline-map').last().click();
+  await pressButton(page, 'Use this spot');
+  await pressButton(page, 'Save tree');
+  await expect(page.getByRole('heading', { name: 'Lakeside maple' })).toBeVisible();
+  await captureScreen(page, 'page-landscape');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'page-collage');
+
+  await pressButton(page, 'Open photo from 14 June 2025');
+  await captureScreen(page, 'viewer-landscape');
 });

@@ -13,7 +13,7 @@ import { formatLocalDate } from '@/shared/utils/formatDate';
 import { getLocalDay } from '@/shared/utils/localTime';
 
 const strings = treeFormStrings.add;
-const TILE_HEIGHT = 220;
+const TILE_HEIGHT = 250;
 const MULTIPLE_TILE_WIDTH = 165;
 
 export interface DraftVisitsProps {

@@ -57,7 +57,7 @@ export function LocationFields({
           </Card>
         ) : (
           <Touchable aria-label={treeFormStrings.movePin.title} onPress={openPicker}>
-            <MapPreview coordinates={field.value} style={styles.map} />
+            <MapPreview coordinates={field.value} />
             <Badge
               tone="onPhoto"
               icon={MapPin}
@@ -95,6 +95,5 @@ export function LocationFields({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   missingCard: { gap: spacing.md },
-  map: { height: 140 },
-  mapBadge: { position: 'absolute', top: 10, right: 10 },
+  mapBadge: { position: 'absolute', bottom: 10, left: 10 },
 });

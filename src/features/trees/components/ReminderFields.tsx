@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Flower from 'lucide-react-native/icons/flower-2';
+import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -26,7 +26,7 @@ export function ReminderFields({ form }: TreeFieldProps): ReactElement {
           onChange={reminderDays.onChange}
         />
         <SwitchRow
-          icon={Flower}
+          icon={Heart}
           label={treeFormStrings.memorial.toggle}
           description={treeFormStrings.memorial.toggleHint}
           value={isMemorial.value}

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   name: { marginTop: spacing.sm },
   details: { flexDirection: 'row' },
   species: { flexShrink: 1 },
-  date: { maxWidth: '100%' },
+  date: { maxWidth: '100%', flexShrink: 0 },
   textSkeleton: { width: '70%', height: 20, marginBottom: 21 },
 });

@@ -6,14 +6,15 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
 } from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { PhotoImage } from '@/features/photos';
 import type { Photo } from '@/lib/db';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { themes } from '@/shared/constants/theme';
 
-const HEIGHT_TO_WIDTH = 1.08;
+import { Fade } from './Fade';
+
+const HEIGHT_TO_WIDTH = 1.06;
 const MAX_SCREEN_FRACTION = 0.52;
 const PARALLAX_FACTOR = 0.3;
 /** The shade keeps the light status bar legible over a bright sky. */
@@ -51,15 +52,7 @@ export function TreeHero({ cover, scrollY }: TreeHeroProps): ReactElement {
           onPress={() => router.push(`/visit/${cover.visitId}`)}
           style={StyleSheet.absoluteFill}
         >
-          <Svg width="100%" height={SHADE_HEIGHT}>
-            <Defs>
-              <LinearGradient id="heroShade" x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={SHADE_COLOR} stopOpacity={0.5} />
-                <Stop offset="1" stopColor={SHADE_COLOR} stopOpacity={0} />
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill="url(#heroShade)" />
-          </Svg>
+          <Fade color={SHADE_COLOR} height={SHADE_HEIGHT} topOpacity={0.5} bottomOpacity={0} />
         </Pressable>
       )}
     </Animated.View>

@@ -33,9 +33,9 @@ export function TreeOverview({
   return (
     <View style={[styles.paper, { backgroundColor: colors.background }]}>
       <TreeHeading tree={tree} />
-      {tree.storyNote !== '' && <Text>{tree.storyNote}</Text>}
       {tree.memorial !== null && <MemorialCard memorial={tree.memorial} />}
       <TreeActionRow summary={summary} actions={actions} />
+      {tree.storyNote !== '' && <Text>{tree.storyNote}</Text>}
       {renderSection?.(summary)}
       {visitCount > 0 ? (
         <GrowthRingsCard visitDays={visitDays} visitCount={visitCount} lat={tree.lat} />

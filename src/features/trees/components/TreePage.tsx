@@ -1,21 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TimelineRow, type TimelineVisit, useVisitMenu } from '@/features/visits';
 import type { DiaryPages } from '@/lib/diary/useDiaryPages';
-import { Button } from '@/shared/components';
-import { treeStrings } from '@/shared/constants/strings/trees';
-import { shadows, sizes, spacing } from '@/shared/constants/theme';
+import { spacing } from '@/shared/constants/theme';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import { useScrollToVisit } from '../hooks/useScrollToVisit';
 import type { TreeSummary } from '../services/treeSummaries';
+import { RevisitBar } from './RevisitBar';
 import { TreeHero } from './TreeHero';
 import { TreeMenu } from './TreeMenu';
 import { TreeOverview } from './TreeOverview';
@@ -39,9 +35,8 @@ export function TreePage({
   visitId,
   slots,
 }: TreePageProps): ReactElement {
-  const { tree, cover, visitCount } = summary;
+  const { tree, cover } = summary;
   const { colors } = useTheme();
-  const buttonBottom = useSafeAreaInsets().bottom + spacing.md;
   const topBarHeight = useTopBarHeight();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const visitMenu = useVisitMenu({ tree, getExtraActions: slots.getVisitMenuActions });
@@ -88,14 +83,9 @@ export function TreePage({
         onEndReached={timeline.loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingBottom: buttonBottom + sizes.button + spacing.xl }}
+        contentContainerStyle={styles.list}
       />
-      <Button
-        label={visitCount > 0 ? treeStrings.page.revisit : treeStrings.page.takePhoto}
-        icon={Camera}
-        onPress={() => router.push(`/tree/${tree.id}/revisit`)}
-        style={[styles.revisitButton, { bottom: buttonBottom }]}
-      />
+      <RevisitBar summary={summary} />
       <TreeMenu
         summary={summary}
         isOpen={isMenuOpen}
@@ -110,10 +100,5 @@ export function TreePage({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  revisitButton: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    boxShadow: shadows.floating,
-  },
+  list: { paddingBottom: spacing.xl },
 });

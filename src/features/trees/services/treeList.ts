@@ -1,6 +1,6 @@
-import { count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
-import { isLiveTree, selectLastVisitId, trees, visits } from '@/lib/db';
+import { isLiveTree, trees } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import type { Preferences } from '@/lib/preferences';
 import type { PageRange } from '@/shared/types/paging';
@@ -14,33 +14,50 @@ export interface TreeCounts {
   dueCount: number;
 }
 
-/** `getDueAt` in SQL, as an ISO 8601 string. `visits` is the tree's last visit. */
-const dueAt = sql`strftime('%Y-%m-%dT%H:%M:%fZ', ${visits.takenAt}, ${trees.reminderDays} || ' days')`;
+/** The `visits_by_tree` index answers this without reading a visit row. */
+const lastVisitAt = sql`(select max(takenAt) from visits as latest
+  where latest.treeId = ${trees.id} and latest.deletedAt is null)`;
+
+/** `getDueAt` in SQL, as an ISO 8601 string. */
+const dueAt = sql`case when ${trees.reminderDays} is not null
+  then strftime('%Y-%m-%dT%H:%M:%fZ', ${lastVisitAt}, ${trees.reminderDays} || ' days') end`;
 
 const SORT_EXPRESSIONS: Record<TreeSortOrder, SQL[]> = {
-  dueDate: [sql`${dueAt} nulls last`, desc(visits.takenAt)],
-  lastVisit: [desc(visits.takenAt)],
+  dueDate: [sql`${dueAt} nulls last`, desc(lastVisitAt)],
+  lastVisit: [desc(lastVisitAt)],
   name: [sql`${trees.sortName}`],
 };
 
 export function listSortedTrees(
   diary: Diary,
   sortOrder: TreeSortOrder,
-  range: PageRange,
+  { limit, offset }: PageRange,
 ): Promise<TreeSummary[]> {
-  return listTreeSummaries(diary, { orderBy: SORT_EXPRESSIONS[sortOrder], ...range });
+  const orderBy = SORT_EXPRESSIONS[sortOrder];
+  // Choosing the page first spares every other tree its cover and visit count.
+  const pageTreeIds = diary.database.read
+    .select({ id: trees.id })
+    .from(trees)
+    .where(isLiveTree)
+    .orderBy(...orderBy, trees.id)
+    .limit(limit)
+    .offset(offset);
+  return listTreeSummaries(diary, { where: inArray(trees.id, pageTreeIds), orderBy, limit });
+}
+
+async function countLiveTrees(diary: Diary, where?: SQL): Promise<number> {
+  const row = await diary.database.read
+    .select({ treeCount: count() })
+    .from(trees)
+    .where(and(isLiveTree, where))
+    .get();
+  return row?.treeCount ?? 0;
 }
 
 export async function countTrees(diary: Diary): Promise<TreeCounts> {
   const now = diary.platform.clock.getNow().toISOString();
-  const counts = await diary.database.read
-    .select({
-      treeCount: count(),
-      dueCount: sql<number>`count(*) filter (where ${dueAt} <= ${now})`,
-    })
-    .from(trees)
-    .leftJoin(visits, eq(visits.id, selectLastVisitId(trees.id)))
-    .where(isLiveTree)
-    .get();
-  return counts ?? { treeCount: 0, dueCount: 0 };
+  return {
+    treeCount: await countLiveTrees(diary),
+    dueCount: await countLiveTrees(diary, lte(dueAt, now)),
+  };
 }

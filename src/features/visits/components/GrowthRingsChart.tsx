@@ -9,7 +9,7 @@ import { formatMonth } from '@/shared/utils/formatDate';
 import { buildRingPath, getRingRadius } from '@/shared/utils/ringPath';
 import { getSeason } from '@/shared/utils/seasons';
 
-import type { GrowthRings } from '../utils/growthRings';
+import type { GrowthRings, RingDot } from '../utils/growthRings';
 
 const CHART_SIZE = 148;
 const CENTER = CHART_SIZE / 2;
@@ -37,6 +37,15 @@ export function GrowthRingsChart({ rings, lat }: GrowthRingsChartProps): ReactEl
   const getMeanRadius = (ringIndex: number): number => ringSpacing * (ringIndex + 1.5);
   const dotRadius = Math.min(MAX_DOT_RADIUS, Math.max(MIN_DOT_RADIUS, ringSpacing * 0.4));
 
+  /** A round-capped stroke, so that a season's dots are one native view however many there are. */
+  function buildDotPath({ ringIndex, yearFraction }: RingDot): string {
+    const angleRad = getAngleRad(yearFraction);
+    const radius = getRingRadius(getMeanRadius(ringIndex), ringIndex, angleRad);
+    const x = radius * Math.cos(angleRad);
+    const y = radius * Math.sin(angleRad);
+    return `M${x.toFixed(1)} ${y.toFixed(1)}h0.01`;
+  }
+
   return (
     <View aria-hidden>
       <Svg
@@ -54,19 +63,18 @@ export function GrowthRingsChart({ rings, lat }: GrowthRingsChartProps): ReactEl
           />
         ))}
         <Circle r={2} fill={colors.textSecondary} />
-        {rings.dots.map(({ day, month, ringIndex, yearFraction }) => {
-          const angleRad = getAngleRad(yearFraction);
-          const radius = getRingRadius(getMeanRadius(ringIndex), ringIndex, angleRad);
-          return (
-            <Circle
-              key={day}
-              cx={radius * Math.cos(angleRad)}
-              cy={radius * Math.sin(angleRad)}
-              r={dotRadius}
-              fill={seasonColors[getSeason(month, lat)]}
-            />
-          );
-        })}
+        {Object.entries(seasonColors).map(([season, color]) => (
+          <Path
+            key={season}
+            d={rings.dots
+              .filter((dot) => getSeason(dot.month, lat) === season)
+              .map(buildDotPath)
+              .join('')}
+            stroke={color}
+            strokeWidth={2 * dotRadius}
+            strokeLinecap="round"
+          />
+        ))}
       </Svg>
       {LABELLED_MONTHS.map((month) => {
         const angleRad = getAngleRad((month - 0.5) / 12);

@@ -10,8 +10,9 @@ export async function listVisitDays(diary: Diary, treeId: string): Promise<strin
     .selectDistinct({ day })
     .from(visits)
     .where(and(eq(visits.treeId, treeId), isNull(visits.deletedAt)))
-    .orderBy(day);
-  return rows.map((row) => row.day);
+    .orderBy(day)
+    .values();
+  return rows.flat();
 }
 
 export async function countVisitsByOtherAuthors(diary: Diary, treeId: string): Promise<number> {

@@ -6,7 +6,6 @@ const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const MAX_DAYS_PER_MONTH = 31;
 
 export interface RingDot {
-  day: string;
   month: number;
   /** 0 is the innermost ring, the year of the first visit. */
   ringIndex: number;
@@ -23,9 +22,11 @@ export interface GrowthRings {
 export function buildGrowthRings(days: string[]): GrowthRings {
   const firstYear = Number(days[0]?.slice(0, 4));
   const dots = days.map((day) => {
-    const [year = 0, month = 0, dayOfMonth = 0] = day.split('-').map(Number);
+    const year = Number(day.slice(0, 4));
+    const month = Number(day.slice(5, 7));
+    const dayOfMonth = Number(day.slice(8));
     const yearFraction = (month - 1 + (dayOfMonth - 1) / MAX_DAYS_PER_MONTH) / MONTHS.length;
-    return { day, month, ringIndex: year - firstYear, yearFraction };
+    return { month, ringIndex: year - firstYear, yearFraction };
   });
   return { ringCount: (dots.at(-1)?.ringIndex ?? -1) + 1, dots };
 }

@@ -66,7 +66,7 @@ export const treeFormStrings = {
     label: 'Visit reminder',
     requestable: 'Reminders arrive as notifications.',
     allow: 'Allow',
-    denied: 'Notifications are off for Leafback, so you won’t get an alert.',
+    denied: 'Notifications are off, so no reminder will arrive.',
   },
   errors: {
     nameMissing: 'Give this tree a name.',

@@ -17,7 +17,7 @@ export const treeStrings = {
     emptyMessage: 'Start with one you pass every day, or bring in photos you already have.',
   },
   draft: {
-    newTree: 'You have a new tree that isn’t saved yet.',
+    newTree: 'Your new tree isn’t saved yet.',
     revisit: (treeName: string): string => `Your visit to ${treeName} isn’t saved yet.`,
     finish: 'Finish',
   },
