@@ -1,6 +1,7 @@
 import { createTestDiary, createTestTree, createTestVisit } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
+import { seedLargeDiary } from '@test/seedLargeDiary';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { users } from '@/lib/db';
@@ -46,6 +47,28 @@ it('says how to start a timeline without visits', async () => {
   await renderApp(diary.platform, `/tree/${await createTestTree(diary)}`);
 
   expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
+});
+
+it('explains an action that needs more visits', async () => {
+  const diary = await createTestDiary();
+  const treeId = await createTestTree(diary);
+  await createTestVisit(diary, treeId);
+  await renderApp(diary.platform, `/tree/${treeId}`);
+
+  await pressButton('Compare');
+
+  expect(await screen.findByText('Compare needs 2 visits')).toBeOnTheScreen();
+});
+
+it('loads further pages to reach the linked visit', async () => {
+  const diary = await createTestDiary();
+  const [treeId] = await seedLargeDiary(diary, { treeCount: 1, visitCount: 70 });
+  const firstVisit = { takenAtLocal: '2001-05-01T10:00:00', note: 'Planted' };
+  const { visitId } = await createTestVisit(diary, treeId!, firstVisit);
+
+  await renderApp(diary.platform, `/tree/${treeId}?visitId=${visitId}`);
+
+  expect(await screen.findByText('Planted')).toBeOnTheScreen();
 });
 
 it('explains an unknown tree', async () => {
