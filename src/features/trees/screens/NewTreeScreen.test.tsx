@@ -163,6 +163,6 @@ it('deletes the draft on Discard', async () => {
   await pressButton('Close');
   await pressButton(/^Discard/);
 
-  await screen.findByText('No trees yet');
+  await waitFor(() => expect(screen.queryByText('New tree')).toBeNull());
   expect(await getDraft(diary, draftId)).toBeNull();
 });

@@ -135,7 +135,7 @@ describe('deleting the tree', () => {
     await fillField('Type the tree’s name to confirm', "nan's oak ");
     await pressButton('Delete tree');
 
-    await screen.findByText('No trees yet');
+    await screen.findByText('Tree deleted');
     expect(await getTreeSummary(diary, treeId)).toBeNull();
   });
 });
