@@ -61,7 +61,7 @@ test('account', async ({ openPhone }) => {
     });
   });
   await phone.launch('/trees');
-  await captureAt(/no longer takes your visits/, 'lost-tree');
+  await captureAt(/You can no longer add to/, 'lost-tree');
   await page.getByRole('button', { name: 'Review' }).click();
   await captureAt('Keep your visits?', 'lost-tree-choice');
 

@@ -65,8 +65,11 @@ export const accountStrings = {
   leave: {
     title: 'This phone',
     allBackedUp: 'Everything is backed up.',
-    notBackedUp: (photoCount: number, changeCount: number): string =>
-      `Not backed up yet: ${formatCount(photoCount, 'photo')} and ${formatCount(changeCount, 'change')}.`,
+    notBackedUp(photoCount: number, changeCount: number): string {
+      const photos = photoCount > 0 && formatCount(photoCount, 'photo');
+      const changes = changeCount > 0 && formatCount(changeCount, 'change');
+      return `Not backed up yet: ${[photos, changes].filter(Boolean).join(' and ')}.`;
+    },
     signOut: {
       label: 'Sign out',
       title: 'Sign out?',

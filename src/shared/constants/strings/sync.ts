@@ -36,11 +36,11 @@ export const syncStrings = {
   },
   detached: {
     banner: (treeName: string, visitCount: number): string =>
-      `“${treeName}” no longer takes your visits. This phone still has ${formatCount(visitCount, 'visit')} of yours.`,
+      `You can no longer add to “${treeName}”. This phone still has ${formatCount(visitCount, 'visit')} of yours.`,
     review: 'Review',
     title: 'Keep your visits?',
     message: (treeName: string, visitCount: number): string =>
-      `“${treeName}” was deleted, you are no longer one of its keepers, or it refused a visit. You can keep your ${formatCount(visitCount, 'visit')} as a private tree of your own.`,
+      `“${treeName}” can’t take your visits, usually because it was deleted or you are no longer a keeper. You can keep your ${formatCount(visitCount, 'visit')} as a private tree of your own.`,
     keep: 'Keep as my own tree',
     discard: 'Discard',
     discardTitle: 'Discard your visits?',
