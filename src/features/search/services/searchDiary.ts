@@ -1,4 +1,4 @@
-import { count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { listTreeSummaries, type TreeSummary } from '@/features/trees/core';
 import { type Photo, photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
@@ -31,10 +31,60 @@ export interface SearchResults {
   visitCount: number;
 }
 
-/**
- * Trees with the first word in their name come first, and visits are newest first. Returns `null`
- * for a query with no word, year or month.
- */
+type Condition = SQL | undefined;
+
+/** Trees with `firstTerm` in their name come first. */
+function listMatchingTrees(
+  diary: Diary,
+  condition: Condition,
+  firstTerm: string,
+  limit: number,
+): Promise<TreeSummary[]> {
+  const orderBy = [desc(sql`instr(${trees.sortName}, ${firstTerm}) > 0`), sql`${trees.sortName}`];
+  // Choosing the ids first spares the other matches the joins of a summary.
+  const treeIds = diary.database.read
+    .select({ id: trees.id })
+    .from(trees)
+    .where(condition)
+    .orderBy(...orderBy, trees.id)
+    .limit(limit);
+  return listTreeSummaries(diary, { where: inArray(trees.id, treeIds), orderBy, limit });
+}
+
+/** Newest first, which is the order of `visits_by_local_time`, so the scan stops at `limit`. */
+function listMatchingVisits(
+  diary: Diary,
+  condition: Condition,
+  limit: number,
+): Promise<VisitMatch[]> {
+  const { id, treeId, takenAtLocal, note } = visits;
+  return diary.database.read
+    .select({
+      id,
+      treeId,
+      takenAtLocal,
+      note,
+      treeName: trees.name,
+      thumbnailPath: photos.thumbnailPath,
+    })
+    .from(visits)
+    .innerJoin(trees, eq(trees.id, treeId))
+    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(id)))
+    .where(condition)
+    .orderBy(desc(takenAtLocal))
+    .limit(limit);
+}
+
+async function countRows(
+  diary: Diary,
+  table: typeof trees | typeof visits,
+  condition: Condition,
+): Promise<number> {
+  const [row] = await diary.database.read.select({ count: count() }).from(table).where(condition);
+  return row?.count ?? 0;
+}
+
+/** Returns `null` for a query with no word, year or month. */
 export async function searchDiary(
   diary: Diary,
   query: SearchQuery,
@@ -44,58 +94,20 @@ export async function searchDiary(
   if (filters.length === 0) {
     return null;
   }
-  const { read } = diary.database;
   const terms = splitTerms(query.text);
   const treeCondition = buildTreeCondition(filters);
   const visitCondition = buildVisitCondition(filters);
+  const treeMatches = await listMatchingTrees(diary, treeCondition, terms[0] ?? '', treeLimit);
+  const visitMatches = await listMatchingVisits(diary, visitCondition, visitLimit);
 
-  const [treeTotal] = await read.select({ count: count() }).from(trees).where(treeCondition);
-  const treeOrder = [
-    desc(sql`instr(${trees.sortName}, ${terms[0] ?? ''}) > 0`),
-    sql`${trees.sortName}`,
-  ];
-  const treePageIds = read
-    .select({ id: trees.id })
-    .from(trees)
-    .where(treeCondition)
-    .orderBy(...treeOrder, trees.id)
-    .limit(treeLimit);
-  const treeMatches = await listTreeSummaries(diary, {
-    where: inArray(trees.id, treePageIds),
-    orderBy: treeOrder,
-    limit: treeLimit,
-  });
-
-  const [visitTotal] = await read.select({ count: count() }).from(visits).where(visitCondition);
-  // The unary plus makes SQLite scan the table once, instead of looking up each row from the index.
-  const visitOrder = [desc(sql`+${visits.takenAtLocal}`), visits.id];
-  const visitPageIds = read
-    .select({ id: visits.id })
-    .from(visits)
-    .where(visitCondition)
-    .orderBy(...visitOrder)
-    .limit(visitLimit);
-  const visitMatches = await read
-    .select({
-      id: visits.id,
-      treeId: visits.treeId,
-      treeName: trees.name,
-      takenAtLocal: visits.takenAtLocal,
-      note: visits.note,
-      thumbnailPath: photos.thumbnailPath,
-    })
-    .from(visits)
-    .innerJoin(trees, eq(trees.id, visits.treeId))
-    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
-    .where(inArray(visits.id, visitPageIds))
-    .orderBy(...visitOrder);
-
-  return {
-    query,
-    terms,
-    trees: treeMatches,
-    treeCount: treeTotal?.count ?? 0,
-    visits: visitMatches,
-    visitCount: visitTotal?.count ?? 0,
-  };
+  // Counting takes another scan, which a list shorter than its limit makes unnecessary.
+  const treeCount =
+    treeMatches.length < treeLimit
+      ? treeMatches.length
+      : await countRows(diary, trees, treeCondition);
+  const visitCount =
+    visitMatches.length < visitLimit
+      ? visitMatches.length
+      : await countRows(diary, visits, visitCondition);
+  return { query, terms, trees: treeMatches, treeCount, visits: visitMatches, visitCount };
 }

@@ -159,5 +159,5 @@ CREATE TABLE `visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `visits_by_tree` ON `visits` (`treeId`,`deletedAt`,`takenAt`,`id`);--> statement-breakpoint
-CREATE INDEX `visits_by_local_time` ON `visits` (`takenAtLocal`,`deletedAt`,`treeId`);--> statement-breakpoint
+CREATE INDEX `visits_by_local_time` ON `visits` (`takenAtLocal`,`deletedAt`,`treeId`,`searchText`);--> statement-breakpoint
 CREATE INDEX `visits_pending` ON `visits` (`id`) WHERE "visits"."pendingGroups" is not null;

@@ -26,7 +26,13 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visits_by_tree').on(table.treeId, table.deletedAt, table.takenAt, table.id),
-    index('visits_by_local_time').on(table.takenAtLocal, table.deletedAt, table.treeId),
+    // With `searchText`, a search reads only this index.
+    index('visits_by_local_time').on(
+      table.takenAtLocal,
+      table.deletedAt,
+      table.treeId,
+      table.searchText,
+    ),
     index('visits_pending').on(table.id).where(isNotNull(table.pendingGroups)),
   ],
 );
