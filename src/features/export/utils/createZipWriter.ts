@@ -20,6 +20,9 @@ import {
 
 const BASE_VERSION = 20;
 const ZIP64_VERSION = 45;
+/** With the default host, MS-DOS, Info-ZIP's `unzip` misreads UTF-8 names. */
+const MADE_BY_UNIX = (3 << 8) | ZIP64_VERSION;
+const REGULAR_FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
 const DOS_EPOCH_YEAR = 1980;
 
 export interface ZipWriter {
@@ -41,13 +44,13 @@ function encodeCentralHeader(entryFields: Field[], name: Uint8Array, offset: num
     offset < MAX_UINT32 ? [] : encodeFields([2, ZIP64_EXTRA_FIELD_ID], [2, 8], [8, offset]);
   const header = encodeFields(
     [4, CENTRAL_HEADER.signature],
-    [2, ZIP64_VERSION], // made by
+    [2, MADE_BY_UNIX],
     ...entryFields,
     [2, extra.length],
     [2, 0], // comment length
     [2, 0], // disk number
     [2, 0], // internal attributes
-    [4, 0], // external attributes
+    [4, REGULAR_FILE_ATTRIBUTES],
     [4, Math.min(offset, MAX_UINT32)],
   );
   return Uint8Array.from([...header, ...name, ...extra]);
@@ -70,7 +73,7 @@ function encodeEndRecords(entryCount: number, startOffset: number, endOffset: nu
   const zip64Records = encodeFields(
     [4, ZIP64_END_RECORD.signature],
     [8, ZIP64_END_RECORD.byteCount - 12], // without these first two fields
-    [2, ZIP64_VERSION], // made by
+    [2, MADE_BY_UNIX],
     [2, ZIP64_VERSION], // needed
     [8, 0], // disk numbers
     [8, entryCount], // on this disk
