@@ -132,6 +132,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
     ...sentryPlugins,
   ],
+  updates: { enabled: false },
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {
     apiUrl: apiUrl.origin,

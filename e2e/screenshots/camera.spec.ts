@@ -46,6 +46,7 @@ test('Revisit after a landscape import', async ({ openPhone }) => {
   await importLandscapePhoto(phone, TREE.name);
   await phone.openTree(TREE.name, '/revisit');
   await expect(phone.page.getByText('Turn your phone sideways')).toBeVisible();
+  await expect(phone.page.getByText('Added 1 photo')).toBeHidden();
   await captureScreen(phone.page, 'landscape');
 });
 

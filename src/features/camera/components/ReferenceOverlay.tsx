@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
+import { OriginalDownload } from '@/features/sync';
 import type { VisitCover } from '@/features/visits';
 import { useUnits } from '@/lib/preferences/hooks';
 import { cameraStrings } from '@/shared/constants/strings/camera';
@@ -64,6 +65,7 @@ export function ReferenceOverlay({
 
   return (
     <>
+      <OriginalDownload photo={cover} />
       <RotatedLayer frameSize={frameSize} rotationDeg={isLandscape ? landscapeRotationDeg : 0}>
         {/* A square or 16:9 photo is a centre crop of the sensor, so `contain` keeps its scale. */}
         <PhotoImage

@@ -116,5 +116,5 @@ export function RevisitCamera({
 
 const styles = StyleSheet.create({
   // The note sheet covers the lower half of the screen.
-  draftPhoto: { height: '48%', maxWidth: '100%', alignSelf: 'center', borderRadius: radii.card },
+  draftPhoto: { height: '52%', maxWidth: '100%', alignSelf: 'center', borderRadius: radii.card },
 });

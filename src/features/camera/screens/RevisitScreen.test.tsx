@@ -175,7 +175,7 @@ describe('a draft from an earlier launch', () => {
 
     fireEvent.press(screen.getByRole('button', { name: /Finish later/ }));
 
-    expect(await screen.findByRole('button', { name: 'Revisit' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Finish this visit')).not.toBeOnTheScreen());
     expect(await listDrafts(diary)).toHaveLength(1);
   });
 

@@ -117,6 +117,18 @@ describe('interval alerts', () => {
     });
   });
 
+  it('join the weekly repeat of an overdue tree to a tree that falls due that day', async () => {
+    await createIntervalTree(14, '2027-01-01', 'Ash');
+    await createIntervalTree(21, '2027-01-01', 'Elm');
+
+    await rebuildSchedule(diary);
+
+    expect(listAlerts().slice(0, 2)).toMatchObject([
+      { time: '2027-01-15 10:00', title: 'Ash is due a visit' },
+      { time: '2027-01-22 10:00', title: '2 trees are due a visit' },
+    ]);
+  });
+
   it('move after a new visit', async () => {
     const treeId = await createIntervalTree(30, '2026-11-01');
     await rebuildSchedule(diary);

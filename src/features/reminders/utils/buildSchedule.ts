@@ -46,22 +46,27 @@ function buildIntervalPayload(dueTrees: ReminderTree[]): NotificationPayload {
 }
 
 function buildIntervalAlerts(trees: ReminderTree[], now: Date, alertCount: number): Alert[] {
-  const upcoming = trees.flatMap((tree) =>
-    tree.dueAt === null || tree.mutedKinds.includes('interval')
-      ? []
-      : [{ tree, dayOffset: getNextIntervalDayOffset(tree.dueAt, now) }],
-  );
+  const treesByDayOffset = new Map<number, ReminderTree[]>();
+  function addTrees(dayOffset: number, dueTrees: ReminderTree[]): void {
+    treesByDayOffset.set(dayOffset, (treesByDayOffset.get(dayOffset) ?? []).concat(dueTrees));
+  }
+
+  for (const tree of trees) {
+    if (tree.dueAt !== null && !tree.mutedKinds.includes('interval')) {
+      addTrees(getNextIntervalDayOffset(tree.dueAt, now), [tree]);
+    }
+  }
+
   const alerts: Alert[] = [];
-  while (upcoming.length > 0 && alerts.length < alertCount) {
-    const dayOffset = upcoming.reduce((least, entry) => Math.min(least, entry.dayOffset), Infinity);
-    const dueEntries = upcoming.filter((entry) => entry.dayOffset === dayOffset);
+  while (treesByDayOffset.size > 0 && alerts.length < alertCount) {
+    const dayOffset = Math.min(...treesByDayOffset.keys());
+    const dueTrees = treesByDayOffset.get(dayOffset) ?? [];
     alerts.push({
       fireAt: getIntervalFireAt(now, dayOffset),
-      payload: buildIntervalPayload(dueEntries.map((entry) => entry.tree)),
+      payload: buildIntervalPayload(dueTrees),
     });
-    for (const entry of dueEntries) {
-      entry.dayOffset += REPEAT_DAYS;
-    }
+    treesByDayOffset.delete(dayOffset);
+    addTrees(dayOffset + REPEAT_DAYS, dueTrees);
   }
   return alerts;
 }
