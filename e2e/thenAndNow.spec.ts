@@ -33,7 +33,8 @@ async function importPhotos(phone: Phone, photos: Buffer[]) {
     await phone.page.getByRole('checkbox', { name: `photo-${index}.jpg` }).click();
   }
   await phone.page.getByRole('button', { name: /^Add \d+ photo/ }).click();
-  await phone.page.getByRole('button', { name: 'Compare' }).click();
+  await expect(phone.page.getByRole('button', { name: 'Compare' })).toBeVisible();
+  await phone.openTree(TREE.name, '/compare');
 }
 
 async function shareImage(phone: Phone, arrangement: string) {

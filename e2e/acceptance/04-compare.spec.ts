@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { expect, test } from '../harness';
+import { expect, SAMPLE_TREES, test } from '../harness';
 
+const MAPLES = SAMPLE_TREES.find(({ name }) => name === 'The brook maples')!;
 const STRIP_WIDTH = 24;
 
 /** Returns the pixels of a narrow strip of the wipe, `fraction` of its width from the left. */
@@ -18,15 +19,13 @@ test('dragging the handle wipes between two dated visits', async ({ openPhone })
   const phone = await openPhone({
     trees: [
       {
-        name: 'Maple',
-        lat: 51.4,
-        lng: -2.3,
+        ...MAPLES,
         visits: [{ date: '2025-01-16' }, { date: '2025-07-27' }],
       },
     ],
   });
   const { page } = phone;
-  await phone.openTree('Maple');
+  await phone.openTree(MAPLES.name);
   await page.getByRole('button', { name: 'Compare' }).click();
   await expect(page.getByText('16 Jan 2025', { exact: true })).toBeVisible();
   await expect(page.getByText('27 Jul 2025', { exact: true })).toBeVisible();

@@ -23,9 +23,11 @@ test('Compare and then-and-now', async ({ openPhone }) => {
   await phone.openTree(maples.name, '/compare');
   await page.getByRole('radio', { name: 'Now' }).click();
   await page.getByRole('button', { name: 'Visit on 27 Jul 2025' }).click();
+  await expect(page.getByText(/^(Not l|L)ined up$/)).toBeVisible();
   await captureScreen(page, 'compare');
 
   await page.getByRole('button', { name: 'Share then & now' }).click();
+  await page.getByRole('radio', { name: 'Side by side' }).click();
   await expect(shareButton).toHaveAttribute('aria-busy', 'false');
   await captureScreen(page, 'side-by-side');
   await page.getByRole('radio', { name: 'Stacked' }).click();

@@ -89,7 +89,7 @@ it('says "Lined up" once both photos share a frame', async () => {
   const tree = await createTreeWithVisits(DAYS.slice(0, 2));
   const [first, second] = tree.visits;
   await openCompare(tree);
-  expect(screen.getByText('Not lined up')).toBeOnTheScreen();
+  await screen.findByText('Not lined up');
 
   const transform = { scale: 1, rotationDeg: 2, translateX: 0.05, translateY: 0 };
   await act(() =>

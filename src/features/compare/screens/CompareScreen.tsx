@@ -1,16 +1,17 @@
 import { router, Stack } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Move from 'lucide-react-native/icons/move';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { canAlignVisit, getCropLayout } from '@/features/alignment';
+import { OriginalDownload } from '@/features/sync';
 import { useDiary } from '@/lib/diary/hooks';
-import { Button, Icon, IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Button, IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
 import { spacing } from '@/shared/constants/theme';
 
+import { AlignmentStatus } from '../components/AlignmentStatus';
 import { PairWipe } from '../components/PairWipe';
 import { PhotoStage } from '../components/PhotoStage';
 import { type PairSelection, VisitPairBoundary } from '../components/VisitPairBoundary';
@@ -33,7 +34,8 @@ function Comparison({ tree, ...selection }: PairSelection): ReactElement {
   const { userId } = useDiary();
   const { then, now } = selection.pair;
   const layout = getCropLayout([then.cover, now.cover]);
-  const adjustable = [now, then].find(({ visit }) => canAlignVisit(userId, tree, visit));
+  const alignableCovers = [now, then].filter(({ visit }) => canAlignVisit(userId, tree, visit));
+  const [adjustable] = alignableCovers;
   const reference = adjustable === now ? then : now;
 
   const adjustButton = adjustable && (
@@ -60,6 +62,8 @@ function Comparison({ tree, ...selection }: PairSelection): ReactElement {
         />
       }
     >
+      <OriginalDownload photo={then.cover} />
+      <OriginalDownload photo={now.cover} />
       <PhotoStage>
         {(bounds) => <PairWipe pair={selection.pair} layout={layout} bounds={bounds} />}
       </PhotoStage>
@@ -67,10 +71,7 @@ function Comparison({ tree, ...selection }: PairSelection): ReactElement {
         <Text role="heading" variant="title" style={styles.timeApart}>
           {formatTimeApart(then.visit.takenAtLocal, now.visit.takenAtLocal)}
         </Text>
-        {layout.isLinedUp && <Icon icon={Check} color="success" size={16} />}
-        <Text variant="caption" color={layout.isLinedUp ? 'success' : 'textSecondary'}>
-          {layout.isLinedUp ? strings.linedUp : strings.notLinedUp}
-        </Text>
+        <AlignmentStatus isLinedUp={layout.isLinedUp} alignableCovers={alignableCovers} />
       </View>
       <VisitPairPicker {...selection} />
     </Screen>
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,

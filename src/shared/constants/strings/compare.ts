@@ -11,6 +11,7 @@ export const compareStrings = {
   sameDay: 'The same day',
   apart: (duration: string): string => `${duration} apart`,
   linedUp: 'Lined up',
+  liningUp: 'Lining up…',
   notLinedUp: 'Not lined up',
   adjust: 'Line up by hand',
   shareThenAndNow: 'Share then & now',
