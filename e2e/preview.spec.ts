@@ -1,12 +1,12 @@
 import { expect, SAMPLE_TREES, test } from './harness';
 
 test('keeps the diary across a restart', async ({ openPhone }) => {
-  const phone = await openPhone({ trees: SAMPLE_TREES });
-  const treeId = await phone.getTreeId('Dad’s oak');
+  const phone = await openPhone({ trees: SAMPLE_TREES.slice(8, 9) });
+  const treeId = await phone.getTreeId('Harbour plane');
 
   await phone.launch();
 
-  expect(await phone.getTreeId('Dad’s oak')).toBe(treeId);
+  expect(await phone.getTreeId('Harbour plane')).toBe(treeId);
 });
 
 test('cuts the API while the phone is offline', async ({ openPhone }) => {

@@ -31,6 +31,11 @@ body {
   scrollbar-width: none;
 }
 
+/* Expo's "bundling" badge would cover a corner of the app in screenshots. */
+.__expo_fast_refresh {
+  display: none !important;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {

@@ -15,7 +15,7 @@ import {
 import { SAMPLE_TREES } from './sampleTrees';
 
 const CACHE_DIRECTORY = '.cache/sample-photos';
-const { DEV_PHOTO_DIRECTORY } = process.env;
+const DEV_PHOTO_DIRECTORY = process.env.DEV_PHOTO_DIRECTORY;
 
 const INITIAL_GROWTH = 0.8;
 /** Small enough for automatic alignment to match one year with the next. */

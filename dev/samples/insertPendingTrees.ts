@@ -54,10 +54,10 @@ export async function insertPendingTrees(platform: Platform): Promise<void> {
   if (pendingTrees.length === 0) {
     return;
   }
-  deviceStore.setState({ pendingTrees: [] });
   const diary = await openDiary(platform, getSessionUserId(await loadSession(platform)));
   const existingTrees = await diary.database.read.select().from(trees).where(isLiveTree);
   const existingNames = new Set(existingTrees.map(({ name }) => name));
   const newTrees = pendingTrees.filter(({ name }) => !existingNames.has(name));
   await Promise.all(newTrees.map((tree) => insertSampleTree(diary, tree)));
+  deviceStore.setState({ pendingTrees: [] });
 }

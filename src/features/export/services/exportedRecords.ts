@@ -1,4 +1,4 @@
-import { and, count, countDistinct, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { isLiveTree, type Photo, photos, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
@@ -46,27 +46,34 @@ export interface ExportSummary extends RecordCounts {
 
 export async function getExportSummary(diary: Diary, treeId?: string): Promise<ExportSummary> {
   const { read } = diary.database;
-  const totals = await read
-    .select({
-      treeCount: countDistinct(trees.id),
-      visitCount: countDistinct(visits.id),
-      photoCount: count(photos.id),
-      anyTreeName: trees.name,
-    })
+  const isExported = isExportedTree(treeId);
+  const treeRows = await read.select({ name: trees.name }).from(trees).where(isExported);
+  const visitTotal = await read
+    .select({ count: count() })
     .from(trees)
-    .leftJoin(visits, isLiveVisitInTree)
-    .leftJoin(photos, isLivePhotoInVisit)
-    .where(isExportedTree(treeId))
+    .innerJoin(visits, isLiveVisitInTree)
+    .where(isExported)
     .get();
-  const latestPhotos = await read
-    .select({ id: photos.id, localPath: photos.localPath, thumbnailPath: photos.thumbnailPath })
+  const photoTotal = await read
+    .select({ count: count() })
     .from(trees)
     .innerJoin(visits, isLiveVisitInTree)
     .innerJoin(photos, isLivePhotoInVisit)
-    .where(isExportedTree(treeId))
-    .orderBy(desc(visits.takenAt))
+    .where(isExported)
+    .get();
+  const latestPhotos = await read
+    .select({ id: photos.id, localPath: photos.localPath, thumbnailPath: photos.thumbnailPath })
+    .from(visits)
+    .innerJoin(trees, isLiveVisitInTree)
+    .innerJoin(photos, isLivePhotoInVisit)
+    .where(isExported)
+    .orderBy(desc(visits.takenAtLocal))
     .limit(SAMPLE_PHOTO_COUNT);
-  const { treeCount = 0, visitCount = 0, photoCount = 0, anyTreeName = null } = totals ?? {};
-  const treeName = treeId === undefined ? null : anyTreeName;
-  return { treeCount, visitCount, photoCount, treeName, latestPhotos };
+  return {
+    treeCount: treeRows.length,
+    visitCount: visitTotal?.count ?? 0,
+    photoCount: photoTotal?.count ?? 0,
+    treeName: treeId === undefined ? null : (treeRows[0]?.name ?? null),
+    latestPhotos,
+  };
 }

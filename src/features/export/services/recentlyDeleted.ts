@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, isNotNull, isNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { deleteRecordsPermanently } from '@/features/sync/core';
 import {
@@ -68,6 +68,8 @@ async function selectDeletedItems(
 ): Promise<DeletedItem[]> {
   const table = ENTITY_TABLES[entity];
   const conditions = getItemConditions(userId)[entity];
+  // With this subquery SQLite starts from the few deleted rows instead of joining the whole diary.
+  const deletedIds = reader.select({ id: table.id }).from(table).where(isNotNull(table.deletedAt));
   const rows = await reader
     .select({
       id: sql<string>`${table.id}`,
@@ -80,7 +82,7 @@ async function selectDeletedItems(
     .from(trees)
     .leftJoin(visits, conditions.visit)
     .leftJoin(photos, conditions.photo)
-    .where(and(isNotNull(table.deletedAt), conditions.where));
+    .where(and(inArray(table.id, deletedIds), isNotNull(table.id), conditions.where));
   return rows.map((row) => ({ ...row, entity }));
 }
 
