@@ -6,7 +6,7 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 const roots = ['<rootDir>/src'];
-const ES_MODULE_PACKAGES = 'supercluster|kdbush|geokdbush|tinyqueue';
+const ES_MODULE_PACKAGES = 'kdbush';
 
 module.exports = {
   testTimeout: 30_000,
