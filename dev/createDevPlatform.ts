@@ -6,6 +6,7 @@ import { sqlDriver } from '@/native/sqlDriver';
 import { API_PATH } from './constants';
 import { getDeviceTime } from './device/deviceStore';
 import { canvasImageProcessor } from './fakes/canvasImageProcessor';
+import { canvasViewCapturer } from './fakes/canvasViewCapturer';
 import { FakeCameraView } from './fakes/FakeCameraView';
 import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { fakeFileSystem } from './fakes/fakeFileSystem';
@@ -46,6 +47,7 @@ export function createDevPlatform(): Platform {
     shareSheet: fakeShareSheet,
     speciesSource: fakeSpeciesSource,
     sqlDriver,
+    viewCapturer: canvasViewCapturer,
     CameraView: FakeCameraView,
     DatePicker: FakeDatePicker,
     GoogleMap: null,

@@ -25,6 +25,7 @@ import { photoLibrary } from './photoLibrary';
 import { shareSheet } from './shareSheet';
 import { createSpeciesSource } from './speciesSource';
 import { sqlDriver } from './sqlDriver';
+import { viewCapturer } from './viewCapturer';
 import { WebViewHiddenPage } from './WebViewHiddenPage';
 
 const SPECIES_API_URL = 'https://api.inaturalist.org';
@@ -55,6 +56,7 @@ export function createNativePlatform(): Platform {
     shareSheet,
     speciesSource: createSpeciesSource(SPECIES_API_URL, getLocales()[0].languageTag),
     sqlDriver,
+    viewCapturer,
     CameraView: NativeCameraView,
     DatePicker: NativeDatePicker,
     GoogleMap: settings.hasGoogleMapsKey ? GoogleMap : null,

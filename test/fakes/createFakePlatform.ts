@@ -48,6 +48,7 @@ function createDefaultPlatform(directory: string) {
     shareSheet: createFakeShareSheet(path.join(directory, 'shared')),
     speciesSource: { suggest: async () => [] },
     sqlDriver: createNodeSqlDriver(directory),
+    viewCapturer: { captureJpeg: () => Promise.reject(new Error('Jest cannot draw a view')) },
     videoEncoder: createStubVideoEncoder(),
     MediaWorkerHost: () => null,
     CameraView: () => null,

@@ -23,3 +23,4 @@ export type * from './shareSheet';
 export type * from './speciesSource';
 export type * from './sqlDriver';
 export type * from './subscription';
+export type * from './viewCapturer';

@@ -23,6 +23,7 @@ import type { PhotoLibrary } from './photoLibrary';
 import type { ShareSheet } from './shareSheet';
 import type { SpeciesSource } from './speciesSource';
 import type { SqlDriver } from './sqlDriver';
+import type { ViewCapturer } from './viewCapturer';
 
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Platform {
@@ -49,6 +50,7 @@ export interface Platform {
   shareSheet: ShareSheet;
   speciesSource: SpeciesSource;
   sqlDriver: SqlDriver;
+  viewCapturer: ViewCapturer;
   videoEncoder: VideoEncoder;
   /** Must be mounted for `photoAligner` and `videoEncoder` to work. */
   MediaWorkerHost: ComponentType;

@@ -1,12 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { toByteArray } from 'base64-js';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 import { usePlatform } from '@/lib/platform/hooks';
-
-const JPEG_QUALITY = 0.92;
 
 export interface ViewImage {
   /** A mounted view with `collapsable={false}` and an opaque background. */
@@ -17,17 +13,16 @@ export interface ViewImage {
 
 /** Captures a view at the screen's pixel density, as a JPEG without location, and shares it. */
 export function useShareViewImage(): UseMutationResult<void, Error, ViewImage> {
-  const { fileSystem, shareSheet } = usePlatform();
+  const { fileSystem, shareSheet, viewCapturer } = usePlatform();
 
   async function shareViewImage({ viewRef, fileName }: ViewImage): Promise<void> {
-    const base64 = await captureRef(viewRef, {
-      format: 'jpg',
-      quality: JPEG_QUALITY,
-      result: 'base64',
-    });
+    if (viewRef.current === null) {
+      throw new Error(`The view for ${fileName} is not mounted`);
+    }
+    const jpeg = await viewCapturer.captureJpeg(viewRef.current);
     // The file stays in the cache, because Android apps read it after the share sheet has closed.
     const path = `shared/${fileName}.jpg`;
-    await fileSystem.cacheStore.writeBytes(path, toByteArray(base64));
+    await fileSystem.cacheStore.writeBytes(path, jpeg);
     await shareSheet.shareFile(fileSystem.cacheStore.getUri(path), 'image/jpeg');
   }
 

@@ -3,10 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDiary, createTestTree, createTestVisit } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
-jest.mock('react-native-view-shot', () => ({
-  captureRef: () => Promise.reject(new Error('Failed to snapshot view')),
-}));
-
 async function openReview() {
   const diary = await createTestDiary();
   await createTestVisit(diary, await createTestTree(diary), {
