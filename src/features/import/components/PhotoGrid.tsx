@@ -45,6 +45,47 @@ function MonthHeading({
   );
 }
 
+interface ShortcutBarProps extends PhotoGridProps {
+  years: string[];
+  onSelectYear: (year: string) => void;
+}
+
+function ShortcutBar({
+  photos,
+  selection,
+  onToggle,
+  years,
+  onSelectYear,
+}: ShortcutBarProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.yearBar}
+      contentContainerStyle={styles.years}
+    >
+      {photos.length <= MAX_IMPORT_PHOTOS && (
+        <Chip
+          role="checkbox"
+          label={strings.library.allPhotos(photos.length)}
+          icon={CheckCheck}
+          isSelected={areAllSelected(selection, photos)}
+          onPress={() => onToggle(photos)}
+        />
+      )}
+      {years.length > 1 &&
+        years.map((year) => (
+          <Chip
+            key={year}
+            label={year}
+            accessibilityLabel={strings.library.jumpToYear(year)}
+            onPress={() => onSelectYear(year)}
+          />
+        ))}
+    </ScrollView>
+  );
+}
+
 /** Photos by month, with a shortcut to each year. */
 export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): ReactElement {
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
@@ -58,31 +99,13 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.yearBar}
-        contentContainerStyle={styles.years}
-      >
-        {photos.length <= MAX_IMPORT_PHOTOS && (
-          <Chip
-            role="checkbox"
-            label={strings.library.allPhotos(photos.length)}
-            icon={CheckCheck}
-            isSelected={areAllSelected(selection, photos)}
-            onPress={() => onToggle(photos)}
-          />
-        )}
-        {years.length > 1 &&
-          years.map((year) => (
-            <Chip
-              key={year}
-              label={year}
-              accessibilityLabel={strings.library.jumpToYear(year)}
-              onPress={() => scrollToYear(year)}
-            />
-          ))}
-      </ScrollView>
+      <ShortcutBar
+        photos={photos}
+        selection={selection}
+        onToggle={onToggle}
+        years={years}
+        onSelectYear={scrollToYear}
+      />
       <FlashList
         ref={listRef}
         data={rows}
