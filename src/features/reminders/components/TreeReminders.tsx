@@ -35,7 +35,7 @@ export function TreeReminders({ tree }: TreeRemindersProps): ReactElement | null
         <SettingsRow
           icon={isMuted || isBlocked ? BellOff : Bell}
           label={reminderStrings.title}
-          value={isBlocked ? reminderStrings.summaryOff : summarizeReminders(reminders)}
+          description={isBlocked ? reminderStrings.summaryOff : summarizeReminders(reminders)}
           onPress={() => setIsOpen(true)}
         />
       </SettingsGroup>
