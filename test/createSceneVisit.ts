@@ -1,5 +1,5 @@
 import { storePhoto } from '@/features/photos/core';
-import { insertVisit } from '@/features/visits/core';
+import { insertVisit, type VisitPhotos } from '@/features/visits/core';
 import { type Diary, writeRecords } from '@/lib/diary';
 
 import { buildCapture } from './factories';
@@ -19,6 +19,6 @@ export async function createSceneVisit(
     fileTimeMs: null,
   });
   await cacheStore.delete('scene.jpg');
-  const photos = [{ file, capture: buildCapture({ takenAtLocal }) }];
+  const photos: VisitPhotos = [{ file, capture: buildCapture({ takenAtLocal }) }];
   return writeRecords(diary, (writer) => insertVisit(diary, writer, { treeId, photos, note: '' }));
 }

@@ -1,5 +1,7 @@
+import { paintScene } from '@test/generatedScenes';
+
 import { captureScreen, expect, SAMPLE_TREES, test } from '../harness';
-import { MEDIA_TIMEOUT } from '../timelapse/timelapseSteps';
+import { importTree, MEDIA_TIMEOUT } from '../timelapse/timelapseSteps';
 
 const TREE_NAME = 'The brook maples';
 const TREES = SAMPLE_TREES.filter(({ name }) => [TREE_NAME, 'The reading beech'].includes(name));
@@ -10,8 +12,8 @@ test('timelapse', async ({ openPhone }) => {
   const makeButton = page.getByRole('button', { name: 'Make timelapse' });
   await phone.openTree(TREE_NAME, '/timelapse');
   await expect(makeButton).toBeVisible();
-  await captureScreen(page, 'first-opened');
-  await expect(page.getByText(/n’t lined up/)).toBeHidden(MEDIA_TIMEOUT);
+  await captureScreen(page, 'lining-up');
+  await expect(page.getByText('Lining up')).toBeHidden(MEDIA_TIMEOUT);
   await captureScreen(page, 'lined-up');
 
   await page.getByRole('button', { name: 'Clear' }).click();
@@ -33,6 +35,18 @@ test('timelapse', async ({ openPhone }) => {
   await phone.openTree('The reading beech', '/timelapse');
   await expect(page.getByText('A timelapse needs 3 visits')).toBeVisible();
   await captureScreen(page, 'too-few-visits');
+});
+
+test('timelapse with a photo that is not lined up', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const seasons = ['spring', 'summer', 'winter'] as const;
+  await importTree(phone, [
+    ...seasons.map((season) => paintScene({ season })),
+    paintScene({ seed: 2 }),
+  ]);
+  await phone.page.getByRole('button', { name: 'Timelapse' }).click();
+  await expect(phone.page.getByText('1 photo isn’t lined up')).toBeVisible(MEDIA_TIMEOUT);
+  await captureScreen(phone.page, 'not-lined-up');
 });
 
 test('manual alignment', async ({ openPhone }) => {

@@ -34,7 +34,7 @@ export async function startVideoSession(
         frame.globalAlpha = (index + 1) / (fadeFrameCount + 1);
         frame.drawImage(current.canvas, 0, 0);
       }
-      await writer.addFrame(index === fadeFrameCount);
+      await writer.addFrame(index === 0 && fadeFrameCount === 0);
     }
     isFirstPhoto = false;
   }

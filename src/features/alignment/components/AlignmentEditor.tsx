@@ -105,7 +105,7 @@ export function AlignmentEditor({ target, ...props }: AlignmentEditorProps): Rea
           {strings.hint(formatLocalDate(target.visit.takenAtLocal))}
         </Text>
         <Slider
-          label={formatLocalDate(reference.visit.takenAtLocal)}
+          label={strings.showReference(formatLocalDate(reference.visit.takenAtLocal))}
           valueLabel={`${opacityPercent}%`}
           value={opacityPercent}
           min={0}

@@ -16,7 +16,10 @@ const hasNoUnsentReset = sql`not (${photos.isOnServer}
   and coalesce(${photos.pendingGroups}, '') like '%alignment%')`;
 
 /** Lists the cover photos that this user may align and this device has not tried, tree by tree. */
-export function listPendingCovers({ database, userId }: Diary): Promise<PendingCover[]> {
+export function listPendingCovers(
+  { database, userId }: Diary,
+  treeId?: string,
+): Promise<PendingCover[]> {
   return database.read
     .select({ treeId: visits.treeId, photoId: photos.id })
     .from(photos)
@@ -24,6 +27,7 @@ export function listPendingCovers({ database, userId }: Diary): Promise<PendingC
     .innerJoin(trees, eq(trees.id, visits.treeId))
     .where(
       and(
+        treeId === undefined ? undefined : eq(visits.treeId, treeId),
         eq(photos.isAlignmentAttempted, false),
         isNull(photos.alignment),
         isNotNull(photos.thumbnailPath),

@@ -1,3 +1,4 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -6,7 +7,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { AlignedPhoto, type CropLayout } from '@/features/alignment';
 import type { VisitCover } from '@/features/visits';
-import { Badge, IconButton } from '@/shared/components';
+import { Badge, IconButton, RingsMark } from '@/shared/components';
 import { timelapseStrings as strings } from '@/shared/constants/strings/timelapse';
 import { radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
@@ -64,7 +65,7 @@ export function SequencePreview({ covers, layout, options }: SequencePreviewProp
   });
 
   return (
-    <View style={[styles.frame, size, { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.frame, size, { backgroundColor: colors.surface }]}>
       <View accessible role="img" aria-label={strings.preview} style={StyleSheet.absoluteFill}>
         {layers}
         {current && options.hasDates && (
@@ -75,7 +76,9 @@ export function SequencePreview({ covers, layout, options }: SequencePreviewProp
           />
         )}
       </View>
-      {current && (
+      {current === undefined ? (
+        <RingsMark icon={Clapperboard} />
+      ) : (
         <IconButton
           icon={isPlaying ? Pause : Play}
           label={isPlaying ? strings.pause : strings.play}
@@ -89,7 +92,13 @@ export function SequencePreview({ covers, layout, options }: SequencePreviewProp
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: radii.card, overflow: 'hidden' },
+  frame: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
   layer: { position: 'absolute' },
   date: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   playButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },

@@ -1,4 +1,5 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Move from 'lucide-react-native/icons/move';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,18 +26,27 @@ export interface TimelapseEditorProps {
   header: ReactElement;
   tree: Tree;
   covers: VisitCover[];
+  /** How many covers still wait for automatic alignment. */
+  pendingCount: number;
 }
 
-export function TimelapseEditor({ header, tree, covers }: TimelapseEditorProps): ReactElement {
+export function TimelapseEditor({
+  header,
+  tree,
+  covers,
+  pendingCount,
+}: TimelapseEditorProps): ReactElement {
   const [style, setStyle] = useState(DEFAULT_STYLE);
   const [excludedVisitIds, setExcludedVisitIds] = useState<ReadonlySet<string>>(new Set());
   const job = useTimelapseJob(tree.id);
 
   const chosen = covers.filter(({ visit }) => !excludedVisitIds.has(visit.id));
   const options = { ...style, visitIds: chosen.map(({ visit }) => visit.id) };
-  const layout = getCropLayout(chosen.map(({ cover }) => cover));
+  // With nothing chosen, the empty preview keeps its size.
+  const layout = getCropLayout((chosen.length > 0 ? chosen : covers).map(({ cover }) => cover));
+  const canFlagVisits = chosen.length > 1 && pendingCount === 0;
   const flaggedVisitIds = chosen
-    .filter(({ cover }) => chosen.length > 1 && !getPlacement(layout, cover.id).isLinedUp)
+    .filter(({ cover }) => canFlagVisits && !getPlacement(layout, cover.id).isLinedUp)
     .map(({ visit }) => visit.id);
   const problem = findOptionsProblem(options);
 
@@ -116,6 +126,7 @@ export function TimelapseEditor({ header, tree, covers }: TimelapseEditorProps):
           onToggle={toggleVisit}
         />
       </View>
+      {pendingCount > 0 && <Banner icon={Move} message={strings.liningUp(pendingCount)} />}
       {flaggedVisitIds.length > 0 && (
         <Banner
           tone="accent"

@@ -46,5 +46,5 @@ export function TimelapseSettings({ value, onChange }: TimelapseSettingsProps): 
 }
 
 const styles = StyleSheet.create({
-  sliderRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  sliderRow: { paddingVertical: spacing.xs },
 });

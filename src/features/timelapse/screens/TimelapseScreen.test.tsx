@@ -14,7 +14,10 @@ async function openTimelapse(visitCount: number, unalignedCount = 0) {
     const takenAtLocal = `2026-0${index + 1}-15T10:00:00`;
     const { photoId } = await createTestVisit(diary, treeId, { takenAtLocal });
     await writeRecords(diary, (writer) =>
-      writer.update('photo', photoId, { alignment: index < unalignedCount ? null : alignment }),
+      writer.update('photo', photoId, {
+        alignment: index < unalignedCount ? null : alignment,
+        isAlignmentAttempted: true,
+      }),
     );
   }
   await renderApp(diary.platform, `/tree/${treeId}/timelapse`);

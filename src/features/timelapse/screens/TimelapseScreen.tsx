@@ -4,6 +4,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { listPendingCovers } from '@/features/alignment';
 import { getTreeSummary, MissingTreeView } from '@/features/trees';
 import { listVisitCovers } from '@/features/visits';
 import { useDiaryQuery } from '@/lib/diary/hooks';
@@ -18,7 +19,9 @@ export function TimelapseScreen(): ReactElement {
   const { treeId } = useLocalSearchParams<{ treeId: string }>();
   const query = useDiaryQuery(['timelapse', treeId], async (diary) => {
     const summary = await getTreeSummary(diary, treeId);
-    return summary && { tree: summary.tree, covers: await listVisitCovers(diary, treeId) };
+    const covers = await listVisitCovers(diary, treeId);
+    const pendingCount = (await listPendingCovers(diary, treeId)).length;
+    return summary && { tree: summary.tree, covers, pendingCount };
   });
   const header = <ScreenHeader title={strings.title} fallbackHref={`/tree/${treeId}`} />;
 

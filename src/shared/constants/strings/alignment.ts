@@ -1,7 +1,8 @@
 export const alignmentStrings = {
   title: 'Line up',
   menuAction: 'Line up photo',
-  hint: (date: string): string => `Drag, pinch and turn ${date} until the trunks meet.`,
+  hint: (date: string): string => `Drag, pinch and turn the ${date} photo until it fits.`,
+  showReference: (date: string): string => `Show ${date}`,
   canvasLabel: 'The photo, under a faint copy of another visit',
   reset: 'Reset',
   resetDone: 'This photo will line up automatically again.',

@@ -16,6 +16,7 @@ export const timelapseStrings = {
     count === 1
       ? '1 photo isn’t lined up, so it will jump.'
       : `${formatNumber(count)} photos aren’t lined up, so they will jump.`,
+  liningUp: (count: number): string => `Lining up ${formatCount(count, 'photo')}…`,
   leaveOut: 'Leave out',
   frameDuration: 'Each photo',
   crossfade: 'Crossfade',
