@@ -41,3 +41,16 @@ test('a swipe in the viewer shows the visit before', async ({ openPhone }) => {
 
   await expect(page.getByText('16 May 2026')).toBeVisible();
 });
+
+test('a double tap in the viewer zooms in', async ({ openPhone }) => {
+  const phone = await openPhone({ trees: SAMPLE_TREES.slice(0, 1) });
+  const { page } = phone;
+  await phone.openTree('Dad’s oak');
+  await page.getByRole('button', { name: 'Open the latest photo' }).click();
+  const gallery = page.getByRole('slider', { name: 'Dad’s oak on 9 August 2026' });
+
+  await gallery.dblclick({ delay: 20 });
+
+  const photo = gallery.locator('img').first();
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(1_000);
+});

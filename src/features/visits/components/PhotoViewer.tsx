@@ -57,8 +57,12 @@ export function PhotoViewer({
         onDismiss={goBack}
       />
       {areBarsVisible && (
-        <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.bars}>
-          <View style={{ backgroundColor: colors.scrim, paddingTop: insets.top }}>
+        <>
+          <Animated.View
+            entering={FADE_IN}
+            exiting={FADE_OUT}
+            style={{ backgroundColor: colors.scrim, paddingTop: insets.top }}
+          >
             <ScreenHeader
               title={visitStrings.viewer.position(index + 1, photos.length)}
               leading="close"
@@ -73,11 +77,15 @@ export function PhotoViewer({
                 )
               }
             />
-          </View>
-          <View style={{ backgroundColor: colors.scrim, paddingBottom: insets.bottom }}>
+          </Animated.View>
+          <Animated.View
+            entering={FADE_IN}
+            exiting={FADE_OUT}
+            style={{ backgroundColor: colors.scrim, paddingBottom: insets.bottom }}
+          >
             <PhotoCaption entry={details} />
-          </View>
-        </Animated.View>
+          </Animated.View>
+        </>
       )}
       {menu.sheets}
     </View>
@@ -85,6 +93,5 @@ export function PhotoViewer({
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, overflow: 'hidden' },
-  bars: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  viewer: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
 });
