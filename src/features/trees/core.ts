@@ -5,5 +5,4 @@ export { getDueAt } from './utils/dueRule';
 export { treeNameSchema } from './schema';
 export { countTrees, listSortedTrees } from './services/treeList';
 export { deleteTree } from './services/treeMutations';
-export { canEditTree } from './utils/treePermissions';
 export { getTreeOverview } from './services/treeOverview';

@@ -6,7 +6,6 @@ export type { TreeAction } from './components/treePageSlots';
 export { useTreeSummary } from './hooks/useTreeSummary';
 export { TreeListScreen } from './screens/TreeListScreen';
 export { TreeScreen } from './screens/TreeScreen';
-export { OwnTreeBoundary } from './components/OwnTreeBoundary';
 export { AddTreeScreen } from './screens/AddTreeScreen';
 export { EditTreeScreen } from './screens/EditTreeScreen';
 export { MovePinScreen } from './screens/MovePinScreen';
