@@ -30,6 +30,11 @@ export function TreeActionRow({ summary, actions }: TreeActionRowProps): ReactEl
   const [unmetNeed, setUnmetNeed] = useState({ label: '', minVisitCount: 0 });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { tree, visitCount } = summary;
+  const missingVisitCount = unmetNeed.minVisitCount - visitCount;
+  // A sync or an import can add the missing visits while the sheet is open.
+  if (isSheetOpen && missingVisitCount <= 0) {
+    setIsSheetOpen(false);
+  }
   const allowedActions = actions.filter(
     (action) => !action.isOwnerOnly || canEditTree(userId, tree),
   );
@@ -74,7 +79,7 @@ export function TreeActionRow({ summary, actions }: TreeActionRowProps): ReactEl
         onClose={() => setIsSheetOpen(false)}
       >
         <Text color="textSecondary">
-          {strings.needsVisitsMessage(unmetNeed.minVisitCount - visitCount)}
+          {strings.needsVisitsMessage(Math.max(1, missingVisitCount))}
         </Text>
         <Button label={strings.takePhoto} icon={Camera} onPress={() => addVisit('camera')} />
         <Button label={strings.import} variant="secondary" onPress={() => addVisit('import')} />

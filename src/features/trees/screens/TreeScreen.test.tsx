@@ -2,7 +2,7 @@ import { createTestDiary, createTestTree, createTestVisit } from '@test/factorie
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
 import { seedLargeDiary } from '@test/seedLargeDiary';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { users } from '@/lib/db';
 
@@ -58,6 +58,19 @@ it('explains an action that needs more visits', async () => {
   await pressButton('Compare');
 
   expect(await screen.findByText('Compare needs 2 visits')).toBeOnTheScreen();
+});
+
+it('withdraws that explanation once the visits arrive', async () => {
+  const diary = await createTestDiary();
+  const treeId = await createTestTree(diary);
+  await createTestVisit(diary, treeId);
+  await renderApp(diary.platform, `/tree/${treeId}`);
+  await pressButton('Compare');
+  await screen.findByText('Compare needs 2 visits');
+
+  await act(() => createTestVisit(diary, treeId));
+
+  await waitFor(() => expect(screen.queryByText('Compare needs 2 visits')).toBeNull());
 });
 
 it('loads further pages to reach the linked visit', async () => {
