@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, isNotNull, isNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { deleteRecordsPermanently } from '@/features/sync/core';
 import {
@@ -29,6 +29,14 @@ export interface DeletedItem {
   takenAtLocal: string | null;
   photo: Pick<Photo, 'localPath' | 'thumbnailPath'> | null;
 }
+
+/** Narrows the trees first, so that SQLite does not join every visit and photo of the diary. */
+const MAY_HOLD_DELETION: Record<Entity, SQL> = {
+  tree: isNotNull(trees.deletedAt),
+  visit: sql`${trees.id} in (select treeId from visits where deletedAt is not null)`,
+  photo: sql`${trees.id} in (select treeId from visits
+    where id in (select visitId from photos where deletedAt is not null))`,
+};
 
 /** How each kind of item joins to its visit and photo, and when `userId` may restore it. */
 function getItemConditions(
@@ -68,8 +76,6 @@ async function selectDeletedItems(
 ): Promise<DeletedItem[]> {
   const table = ENTITY_TABLES[entity];
   const conditions = getItemConditions(userId)[entity];
-  // With this subquery SQLite starts from the few deleted rows instead of joining the whole diary.
-  const deletedIds = reader.select({ id: table.id }).from(table).where(isNotNull(table.deletedAt));
   const rows = await reader
     .select({
       id: sql<string>`${table.id}`,
@@ -82,7 +88,7 @@ async function selectDeletedItems(
     .from(trees)
     .leftJoin(visits, conditions.visit)
     .leftJoin(photos, conditions.photo)
-    .where(and(inArray(table.id, deletedIds), isNotNull(table.id), conditions.where));
+    .where(and(MAY_HOLD_DELETION[entity], isNotNull(table.deletedAt), conditions.where));
   return rows.map((row) => ({ ...row, entity }));
 }
 
