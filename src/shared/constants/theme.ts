@@ -55,8 +55,8 @@ const darkColors: Colors = {
   dangerBackground: '#3B211D',
   ring: '#4C574E',
   backdrop: 'rgba(0, 0, 0, 0.6)',
-  mapLand: '#1B221D',
-  mapWater: '#111B20',
+  mapLand: '#121713',
+  mapWater: '#16282F',
   mapGrid: 'rgba(166, 178, 167, 0.08)',
   mapLabel: '#A6B2A7',
   mapArea: 'rgba(181, 211, 180, 0.16)',
@@ -122,7 +122,8 @@ export const durationsMs = { short: 150, medium: 250 } as const;
 
 /** Values for the `boxShadow` style. */
 export const shadows = {
-  floating: '0 4px 14px rgba(20, 25, 21, 0.14)',
+  /** The pale ring outlines a control on the dark map, where a shadow does not show. */
+  floating: '0 4px 14px rgba(20, 25, 21, 0.14), 0 0 0 1px rgba(236, 239, 230, 0.1)',
   pin: '0 2px 6px rgba(20, 25, 21, 0.28)',
 } as const;
 

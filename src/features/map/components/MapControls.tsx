@@ -18,6 +18,7 @@ export interface MapControlsProps {
   devicePosition: Coordinates | null;
   /** Locating the device zooms in at least this far. */
   locateZoom: number;
+  hasZoomButtons?: boolean;
 }
 
 /** The zoom buttons, which stand in for a pinch, and the locate button. */
@@ -25,6 +26,7 @@ export function MapControls({
   mapRef,
   devicePosition,
   locateZoom,
+  hasZoomButtons = true,
 }: MapControlsProps): ReactElement {
   const { colors } = useTheme();
   const permission = usePermission('location');
@@ -67,18 +69,20 @@ export function MapControls({
 
   return (
     <View style={styles.column}>
-      <View style={[styles.zoom, { backgroundColor: colors.surface }]}>
-        <IconButton
-          icon={Plus}
-          label={mapStrings.zoomIn}
-          onPress={() => zoomBy(1).catch(showErrorToast)}
-        />
-        <IconButton
-          icon={Minus}
-          label={mapStrings.zoomOut}
-          onPress={() => zoomBy(-1).catch(showErrorToast)}
-        />
-      </View>
+      {hasZoomButtons && (
+        <View style={[styles.zoom, { backgroundColor: colors.surface }]}>
+          <IconButton
+            icon={Plus}
+            label={mapStrings.zoomIn}
+            onPress={() => zoomBy(1).catch(showErrorToast)}
+          />
+          <IconButton
+            icon={Minus}
+            label={mapStrings.zoomOut}
+            onPress={() => zoomBy(-1).catch(showErrorToast)}
+          />
+        </View>
+      )}
       <IconButton
         icon={Locate}
         label={mapStrings.locate}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { BaseMapProps } from '@/lib/platform';
-import { Touchable } from '@/shared/components';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import { useMapGestures } from '../hooks/useMapGestures';
@@ -14,6 +13,7 @@ import { getWrappedDeltaX, type Viewport } from '../utils/viewport';
 import { CircleLayer } from './CircleLayer';
 import { GridLayer } from './GridLayer';
 import { MapAnchor } from './MapAnchor';
+import { MarkerButton } from './MarkerButton';
 import { MARKER_BOX_SIZE, MarkerView } from './MarkerView';
 import { TownLayer } from './TownLayer';
 import { WaterLayer } from './WaterLayer';
@@ -82,9 +82,7 @@ export function OfflineMap({
                 <MarkerView appearance={marker.appearance} />
               </View>
             ) : (
-              <Touchable aria-label={marker.label} onPress={() => onMarkerPress(marker)}>
-                <MarkerView appearance={marker.appearance} />
-              </Touchable>
+              <MarkerButton marker={marker} onPress={onMarkerPress} />
             )}
           </MapAnchor>
         ))}

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { findNearestTown } from '@/features/gazetteer';
 import type { MapCamera, MapHandle } from '@/lib/platform';
 import { useDevicePosition } from '@/lib/platform/hooks';
+import { useUnits } from '@/lib/preferences/hooks';
 import { Banner, Button, Screen, ScreenHeader, showErrorToast, Text } from '@/shared/components';
 import { mapStrings } from '@/shared/constants/strings/map';
 import { shadows, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { Coordinates } from '@/shared/types/geo';
+import { formatDistance } from '@/shared/utils/formatNumber';
+import { getDistanceMeters } from '@/shared/utils/geo';
 
 import { formatCoordinates, roundCoordinates } from '../utils/coordinates';
 import { WORLD_CAMERA } from '../utils/viewport';
@@ -24,6 +27,7 @@ const REGION_ZOOM = 11;
 const TAP_ZOOM_CHANGE = 3;
 /** Further out, the centre of the map is not a spot that anyone chose. */
 const MIN_SPOT_ZOOM = 3;
+const MIN_MOVE_METERS = 1;
 
 export interface PinPickerProps {
   /** With `null`, the map starts at the device's position, or else on the world. */
@@ -61,6 +65,7 @@ export function PinPicker({
       ? WORLD_CAMERA
       : { lat: initialCoordinates.lat, lng: initialCoordinates.lng, zoom: SPOT_ZOOM },
   );
+  const units = useUnits();
   const hasSpot = camera.zoom >= MIN_SPOT_ZOOM;
 
   const startAtDevice = useEffectEvent(() => {
@@ -74,6 +79,15 @@ export function PinPicker({
   function movePin(coordinates: Coordinates): void {
     const zoom = Math.max(camera.zoom, Math.min(camera.zoom + TAP_ZOOM_CHANGE, REGION_ZOOM));
     mapRef.current?.animateCamera({ ...coordinates, zoom });
+  }
+
+  /** Close in, the offline map is a plain grid, so the distance moved is its only scale. */
+  function describeMove(): string {
+    const movedMeters =
+      initialCoordinates === null ? 0 : getDistanceMeters(initialCoordinates, camera);
+    return movedMeters < MIN_MOVE_METERS
+      ? ''
+      : ` · ${strings.moved(formatDistance(movedMeters, units))}`;
   }
 
   async function confirmSpot(): Promise<void> {
@@ -91,7 +105,7 @@ export function PinPicker({
               {hasSpot ? describeSpot(camera) : strings.noSpot}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {hasSpot ? formatCoordinates(camera) : strings.zoomInFirst}
+              {hasSpot ? formatCoordinates(camera) + describeMove() : strings.zoomInFirst}
             </Text>
           </View>
           {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}

@@ -13,7 +13,7 @@ const FLING_DURATION_MS = 750;
 const FLING_TRAVEL_SECONDS = FLING_DURATION_MS / 3 / 1000;
 const DOUBLE_TAP_DELAY_MS = 220;
 const DOUBLE_TAP_FACTOR = 2;
-const TAP_MAX_DISTANCE = 10;
+export const TAP_MAX_DISTANCE = 10;
 
 export interface MapGestures {
   /** For the whole map, so that a drag can start on a pin. */

@@ -6,6 +6,8 @@ import { fitCamera, getMountedExtent, getWrappedDeltaX, MAX_ZOOM, type Viewport 
 
 /** Pins that are closer than this many points on both axes would overlap, and form a cluster. */
 const CLUSTER_DISTANCE = 64;
+/** Clusters change at each multiple of this zoom. */
+const ZOOM_STEP = 0.5;
 
 export interface MapPin extends Coordinates {
   id: string;
@@ -51,10 +53,10 @@ function getCellKey(column: number, row: number, cellCount: number): number {
   return row * cellCount + ((column + cellCount) % cellCount);
 }
 
-/** Merges each group into the first earlier one that it would overlap at the whole number `zoom`. */
+/** Merges each group into the first earlier one that it would overlap at `zoom`. */
 function mergeClusters(groups: PinCluster[], zoom: number): PinCluster[] {
-  // A cell is CLUSTER_DISTANCE wide, so it holds at most one cluster.
-  const cellCount = getWorldSize(zoom) / CLUSTER_DISTANCE;
+  // A cell is as wide as the distance between clusters, so it holds at most one.
+  const cellCount = Math.floor(getWorldSize(zoom) / CLUSTER_DISTANCE);
   const clustersByCell = new Map<number, PinCluster>();
   for (const { point, pins } of groups) {
     const neighbor = findNeighbor(clustersByCell, point, cellCount);
@@ -76,13 +78,13 @@ function projectPins(pins: MapPin[]): PinCluster[] {
   return pins.map((pin) => ({ point: projectCoordinates(pin), pins: [pin] }));
 }
 
-/** Clusters each zoom on first use. An earlier pin in `pins` represents its cluster. */
+/** Clusters each zoom step on first use. An earlier pin in `pins` represents its cluster. */
 export function createPinIndex(pins: MapPin[]): PinIndex {
   const singlePins = projectPins(pins);
   const clustersByZoom = new Map<number, PinCluster[]>();
 
   function listClusters(viewport: Viewport): PinCluster[] {
-    const zoom = Math.floor(viewport.camera.zoom);
+    const zoom = Math.floor(viewport.camera.zoom / ZOOM_STEP) * ZOOM_STEP;
     const clusters = clustersByZoom.get(zoom) ?? mergeClusters(singlePins, zoom);
     clustersByZoom.set(zoom, clusters);
 

@@ -16,7 +16,7 @@ export const WORLD_CAMERA: MapCamera = { lat: 25, lng: 0, zoom: MIN_ZOOM };
 /** Things this many points outside the viewport are mounted, so that a pan reveals no gap. */
 const OVERSCAN = 144;
 /** The part of the map that a fit fills, which leaves room for the pins and the controls. */
-const FITTED_FRACTION = { width: 0.64, height: 0.46 };
+const FITTED_FRACTION = { width: 0.56, height: 0.46 };
 
 export interface Viewport {
   camera: MapCamera;

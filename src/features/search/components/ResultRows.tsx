@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   caption: { flexDirection: 'row' },
   treeName: { flexShrink: 1 },
-  date: { maxWidth: '100%' },
+  date: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -19,6 +19,7 @@ import { useMapCentering } from '../hooks/useMapCentering';
 import { REGION_ZOOM } from '../utils/getCenteredCamera';
 import { EmptyMapCard } from './EmptyMapCard';
 import { MapTopBar } from './MapTopBar';
+import { StatusBarScrim } from './StatusBarScrim';
 import { TreeChoiceSheet } from './TreeChoiceSheet';
 import { TreePreviewCard } from './TreePreviewCard';
 
@@ -68,6 +69,7 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
         onPinsPress={handlePinsPress}
         onPress={() => setSelectedTreeId(null)}
       />
+      <StatusBarScrim />
       <View
         pointerEvents="box-none"
         style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
@@ -76,7 +78,12 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
         {renderBanner(styles.floating)}
         <DraftBanner style={styles.floating} />
         <View pointerEvents="none" style={styles.fill} />
-        <MapControls mapRef={mapRef} devicePosition={devicePosition} locateZoom={REGION_ZOOM} />
+        <MapControls
+          mapRef={mapRef}
+          devicePosition={devicePosition}
+          locateZoom={REGION_ZOOM}
+          hasZoomButtons={!card}
+        />
         <Button
           label={treeMapStrings.addTree}
           icon={Plus}

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
-  photo: { width: 92, height: 92, borderRadius: radii.control },
+  photo: { width: '34%', maxWidth: 92, aspectRatio: 1, borderRadius: radii.control },
   details: { flex: 1, gap: 2 },
   status: {
     flexDirection: 'row',

@@ -13,7 +13,7 @@ describe('on the offline map', () => {
   it('invites a first tree when the diary is empty', async () => {
     await renderApp(createFakePlatform());
 
-    expect(await screen.findByText('Your map starts with one tree')).toBeOnTheScreen();
+    expect(await screen.findByText('Start with one tree')).toBeOnTheScreen();
   });
 
   it('opens a tree from its pin, through the preview card', async () => {

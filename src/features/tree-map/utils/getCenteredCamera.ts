@@ -5,7 +5,7 @@ import type { Size } from '@/shared/types/size';
 import { getDistanceMeters } from '@/shared/utils/geo';
 
 /** The map shows the trees within the first of these distances that reaches a neighbour. */
-const NEARBY_DISTANCES_METERS = [30_000, 200_000];
+const NEARBY_DISTANCES_METERS = [15_000, 50_000, 200_000];
 /** Far enough out to show the neighbouring towns. */
 export const REGION_ZOOM = 11;
 const MAX_FITTED_ZOOM = 16;

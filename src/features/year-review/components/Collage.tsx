@@ -12,12 +12,13 @@ export const COLLAGE_ASPECT_RATIO = 1.5;
 
 export interface CollageProps {
   photos: CollagePhoto[];
-  /** For the shared image: the photos do not fade in, and open nothing. */
-  isStatic?: boolean;
+  /** For the shared image. With it, the photos do not fade in, and open nothing. */
+  onPhotoLoadEnd?: (photo: CollagePhoto) => void;
 }
 
 /** One large photo, and up to two small ones beside it. */
-export function Collage({ photos, isStatic = false }: CollageProps): ReactElement | null {
+export function Collage({ photos, onPhotoLoadEnd }: CollageProps): ReactElement | null {
+  const isStatic = onPhotoLoadEnd !== undefined;
   const [mainPhoto, ...sidePhotos] = photos;
   if (mainPhoto === undefined) {
     return null;
@@ -32,6 +33,7 @@ export function Collage({ photos, isStatic = false }: CollageProps): ReactElemen
         photo={photo}
         variant={variant}
         isAnimated={!isStatic}
+        onLoadEnd={() => onPhotoLoadEnd?.(photo)}
         style={styles.fill}
       />
     );

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useShareViewImage } from '@/lib/share/hooks';
@@ -23,12 +23,25 @@ export interface ShareYearSheetProps {
 
 /** Shows the image before it is shared. It has photos and counts, but no name or place. */
 export function ShareYearSheet({ review, isOpen, onClose }: ShareYearSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <ShareYearContent review={review} />
+    </Sheet>
+  );
+}
+
+function ShareYearContent({ review }: Pick<ShareYearSheetProps, 'review'>): ReactElement {
   const { colors } = useTheme();
   const viewRef = useRef<View>(null);
   const share = useShareViewImage();
+  const [loadedVisitIds, setLoadedVisitIds] = useState<string[]>([]);
+  const isPhotoLoading = review.collagePhotos.some(
+    ({ visitId, localPath, thumbnailPath }) =>
+      (thumbnailPath ?? localPath) !== null && !loadedVisitIds.includes(visitId),
+  );
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
+    <>
       <View style={styles.frame}>
         <View
           ref={viewRef}
@@ -41,7 +54,10 @@ export function ShareYearSheet({ review, isOpen, onClose }: ShareYearSheetProps)
               {commonStrings.appName}
             </Text>
           </View>
-          <Collage photos={review.collagePhotos} isStatic />
+          <Collage
+            photos={review.collagePhotos}
+            onPhotoLoadEnd={({ visitId }) => setLoadedVisitIds((ids) => [...ids, visitId])}
+          />
           <YearFigures review={review} />
           <MonthStrip review={review} />
         </View>
@@ -50,13 +66,13 @@ export function ShareYearSheet({ review, isOpen, onClose }: ShareYearSheetProps)
       <Button
         label={strings.shareImage}
         icon={Share}
-        isLoading={share.isPending}
+        isLoading={isPhotoLoading || share.isPending}
         onPress={() => share.mutate({ viewRef, fileName: strings.fileName(review.year) })}
       />
       <Text variant="caption" color="textSecondary" align="center">
         {strings.shareNotice}
       </Text>
-    </Sheet>
+    </>
   );
 }
 

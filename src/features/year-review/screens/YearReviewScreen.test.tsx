@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { createTestDiary, createTestTree, createTestVisit } from '@test/factories';
 import { renderApp } from '@test/renderApp';
@@ -31,7 +32,9 @@ it('shows an error when the image cannot be made', async () => {
   await openReview();
 
   fireEvent.press(screen.getByRole('button', { name: 'Share the year' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Share image' }));
+  const shareButton = await screen.findByRole('button', { name: 'Share image' });
+  screen.UNSAFE_getAllByType(Image).forEach((image) => fireEvent(image, 'display'));
+  fireEvent.press(shareButton);
 
   expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
 });

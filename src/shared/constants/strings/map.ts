@@ -18,6 +18,7 @@ export const mapStrings = {
     noSpot: 'Where is this tree?',
     zoomInFirst: 'Tap the map to zoom in.',
     nearTown: (town: string): string => `Near ${town}`,
+    moved: (distance: string): string => `moved ${distance}`,
     noTown: 'Far from any town',
   },
 };

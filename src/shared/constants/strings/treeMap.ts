@@ -8,6 +8,6 @@ export const treeMapStrings = {
   revisitTree: (name: string): string => `Revisit ${name}`,
   visitCount: (count: number): string => formatCount(count, 'visit'),
   treesHere: (count: number): string => `${formatCount(count, 'tree')} here`,
-  emptyTitle: 'Your map starts with one tree',
+  emptyTitle: 'Start with one tree',
   emptyMessage: 'Photograph one you pass every day, or import photos you already have.',
 };
