@@ -36,6 +36,7 @@ test('Compare and then-and-now', async ({ openPhone }) => {
 
   await phone.openTree(LONG_NAME, '/then-and-now');
   await expect(page.getByRole('img', { name: /16 Jan 2025/ })).toBeVisible();
+  await expect(shareButton).toHaveAttribute('aria-busy', 'false');
   await captureScreen(page, 'long-name');
 
   await phone.openTree('Sapling', '/compare');

@@ -70,9 +70,9 @@ export const settingsStrings = {
           url: 'https://github.com/Vanilagy/mediabunny',
         },
         {
-          name: 'Supercluster',
+          name: 'KDBush',
           description: 'Map clusters · ISC',
-          url: 'https://github.com/mapbox/supercluster',
+          url: 'https://github.com/mourner/kdbush',
         },
       ],
     },
