@@ -21,8 +21,9 @@ export function createDatabase(url: string, poolSize: number, logger: Logger): D
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Releases the row locks of a replica that disappeared without closing its connections.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // Other zones print historical offsets with seconds, which Date cannot parse.
-    options: '-c timezone=UTC',
+    // Other zones print historical offsets with seconds, which Date cannot parse. JIT compilation
+    // takes longer than any of this server's queries.
+    options: '-c timezone=UTC -c jit=off',
   });
 
   // An 'error' event without a listener ends the process. The pool emits one for an idle

@@ -15,6 +15,8 @@ export const ERROR_STATUSES = {
   reset_required: 409,
   member_limit_reached: 409,
   owner_cannot_leave: 409,
+  follow_limit_reached: 409,
+  invite_invalid: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,
   invalid_image: 422,

@@ -8,6 +8,8 @@ const MIN_INSTANT = '1000';
 
 export const idSchema = z.guid().toLowerCase().openapi({ format: 'uuid' });
 
+export const idParamsSchema = z.object({ id: idSchema });
+
 /** A UTC instant, normalised to `Date.prototype.toISOString` so that string order is time order. */
 export const instantSchema = z.iso
   .datetime({ abort: true })

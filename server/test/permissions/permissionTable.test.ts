@@ -4,9 +4,10 @@ import { OPERATIONS } from '../openApi.ts';
 import { createTestServer } from '../testServer.ts';
 import { ACCOUNT_ROWS } from './accountRows.ts';
 import { ACTORS, createFixture, type Outcome } from './fixture.ts';
+import { SOCIAL_ROWS } from './socialRows.ts';
 import { SYNC_ROWS } from './syncRows.ts';
 
-const ROWS = [...ACCOUNT_ROWS, ...SYNC_ROWS];
+const ROWS = [...ACCOUNT_ROWS, ...SYNC_ROWS, ...SOCIAL_ROWS];
 
 const server = await createTestServer();
 

@@ -1,13 +1,14 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
+import type { Queryable } from '../../db/client.ts';
 import { memberships, trees } from '../../db/schema/trees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertOwner, canReadTree, createTreeNotFoundError } from '../permissions/rules.ts';
 import { emitWholeTrees } from '../sync/emit.ts';
-import { getMemberIds, getTreeAccess, lockTree, lockUser, type LockedTree } from '../sync/locks.ts';
+import { getMemberIds, getTreeAccess, lockTree, lockUser } from '../sync/locks.ts';
 import { formatMembershipId } from '../sync/records.ts';
-import { runSyncWrite, type SyncWrite } from '../sync/write.ts';
+import { runSyncWrite } from '../sync/write.ts';
 import { revokeInvites } from './revokeInvites.ts';
 
 const MAX_MEMBER_COUNT = 100;
@@ -21,7 +22,7 @@ interface AddMemberOptions extends MemberKey {
   /** When omitted, a returning keeper's earlier choice stands, and a new keeper is shown. */
   isHiddenFromPublic?: boolean;
   /** Runs under the tree's lock, before any write. It throws to refuse, as for a revoked invite. */
-  authorize?: (write: SyncWrite, tree: LockedTree) => Promise<void>;
+  authorize?: (tx: Queryable) => Promise<unknown>;
 }
 
 function matchMember({ treeId, userId }: MemberKey): SQL | undefined {
@@ -36,7 +37,7 @@ export function addMember(
   return runSyncWrite(db, async (write) => {
     await lockUser(write.tx, userId, 'share');
     const tree = await lockTree(write.tx, treeId);
-    await authorize?.(write, tree);
+    await authorize?.(write.tx);
     if (tree.deletedAt !== null) throw createTreeNotFoundError();
     if (canReadTree(getTreeAccess(tree, userId))) return { wasAlreadyMember: true };
 
@@ -96,8 +97,10 @@ export function transferOwnership(
 ): Promise<void> {
   return runSyncWrite(db, async (write) => {
     const tree = await lockTree(write.tx, treeId);
-    assertOwner(getTreeAccess(tree, actorId));
-    if (userId === actorId) return;
+    const actorAccess = getTreeAccess(tree, actorId);
+    // The former owner repeats the request when its response was lost.
+    if (tree.ownerId === userId && canReadTree(actorAccess)) return;
+    assertOwner(actorAccess);
     if (getTreeAccess(tree, userId).role !== 'keeper') {
       throw new ApiError('not_found', 'The new owner must be a keeper of the tree.');
     }

@@ -1,6 +1,3 @@
-import { sql, type SQL } from 'drizzle-orm';
-
-import { memberships, photos, trees, visits } from '../../db/schema/trees.ts';
 import { ApiError } from '../../http/errors.ts';
 
 // Who may do what to a tree. Sync, photos, members, stories and pages all decide through these rules.
@@ -82,7 +79,7 @@ export function createTreeNotFoundError(): ApiError {
 }
 
 /** Throws `not_found`, as for an unknown id, unless the user is a member of a live tree. */
-export function assertMember(access: TreeAccess): void {
+function assertMember(access: TreeAccess): void {
   if (access.isTreeDeleted || !canReadTree(access)) throw createTreeNotFoundError();
 }
 
@@ -91,19 +88,3 @@ export function assertOwner(access: TreeAccess): void {
   assertMember(access);
   if (!canEditTree(access)) throw new ApiError('forbidden', "Only the tree's owner may do this.");
 }
-
-/** Holds for a row of `trees` that anyone may see. */
-export const isPublicTree: SQL<boolean> = sql`(${trees.privacy} = 'public' AND ${trees.deletedAt} IS NULL)`;
-
-/** Holds for a row of `visits`, joined with its tree, that anyone may see. */
-export const isPublicVisit: SQL<boolean> = sql`(
-  ${isPublicTree} AND ${visits.deletedAt} IS NULL AND NOT EXISTS (
-    SELECT FROM ${memberships}
-    WHERE ${memberships.treeId} = ${visits.treeId}
-      AND ${memberships.userId} = ${visits.authorId}
-      AND ${memberships.isHiddenFromPublic}
-  )
-)`;
-
-/** Holds for a row of `photos`, joined with its visit and tree, that anyone may see. */
-export const isPublicPhoto: SQL<boolean> = sql`(${isPublicVisit} AND ${photos.deletedAt} IS NULL)`;

@@ -12,3 +12,8 @@ export function formatObjectKey(photoId: string, variant: PhotoVariant): string 
 export function listObjectKeys(photoId: string): string[] {
   return PHOTO_VARIANTS.map((variant) => formatObjectKey(photoId, variant));
 }
+
+/** Returns a URL relative to the server's address. */
+export function formatPhotoUrl(photoId: string, variant: PhotoVariant): string {
+  return `/photos/${photoId}/${variant}`;
+}

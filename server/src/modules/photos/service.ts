@@ -8,12 +8,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { queueObjectDeletions } from '../../storage/deletionQueue.ts';
 import type { StoredObject } from '../../storage/objectStore.ts';
+import { isPublicPhoto } from '../permissions/publicConditions.ts';
 import {
   canDownloadPhoto,
   canEditContent,
   canReadTree,
   getTreeRole,
-  isPublicPhoto,
   type ContentAccess,
 } from '../permissions/rules.ts';
 import { matchMembership } from '../permissions/service.ts';
