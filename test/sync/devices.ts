@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { eq } from 'drizzle-orm';
 
 import { sessionStore } from '@/features/session/core';
@@ -8,6 +10,7 @@ import { uploadNextPhoto } from '@/features/sync/services/uploadPhotos';
 import { type ApiClient, ApiError, createApiClient } from '@/lib/api';
 import { type Entity, photos, type RecordPatch, trees, visits } from '@/lib/db';
 import { writeRecords } from '@/lib/diary';
+import type { SqlConnection, SqlDriver } from '@/lib/platform';
 
 import { createTestDiary, createTestTree, createTestVisit } from '../factories';
 import { createFakePlatform } from '../fakes/createFakePlatform';
@@ -17,9 +20,22 @@ export async function uploadAllPhotos(context: SyncContext): Promise<void> {
   while (await uploadNextPhoto(context));
 }
 
+/** On the phone SQLite has its own thread, so network I/O proceeds between statements. */
+function yieldBeforeQueries(driver: SqlDriver): SqlDriver {
+  async function open(name: string): Promise<SqlConnection> {
+    const connection = await driver.open(name);
+    return {
+      ...connection,
+      query: (sql, parameters) => setImmediate().then(() => connection.query(sql, parameters)),
+    };
+  }
+  return { ...driver, open };
+}
+
 /** A phone that is signed in to `server`. Its clock starts at the real time, like the server's. */
 export async function createDevice(server: RealServer, account: ServerAccount) {
   const platform = createFakePlatform({ apiUrl: server.url });
+  platform.sqlDriver = yieldBeforeQueries(platform.sqlDriver);
   platform.clock.setNow(new Date());
   const diary = await createTestDiary(platform, account.id);
   const api = createApiClient({ baseUrl: server.url, token: account.token });
@@ -48,8 +64,6 @@ export async function createDevice(server: RealServer, account: ServerAccount) {
     readPhoto: (id: string) => read.select().from(photos).where(eq(photos.id, id)).get(),
   };
 }
-
-export type Device = Awaited<ReturnType<typeof createDevice>>;
 
 /** Two phones of one account, which both hold one tree with one uploaded visit. */
 export async function createSyncedPair(server: RealServer) {

@@ -1,4 +1,4 @@
-import type { ApiSchemas } from '@/lib/api';
+import type { ApiClient, ApiSchemas } from '@/lib/api';
 
 import { applyPullPage } from './applyPullPage';
 import { applyRemovals } from './applyRemovals';
@@ -6,29 +6,34 @@ import { deleteFiles } from './deleteRecords';
 import type { SyncContext } from './syncContext';
 import { getClockOffsetMs, readSyncState, writeSyncState } from './syncState';
 
-/** Pulls until the server has no more pages. A page and its cursor commit together. */
-export async function pullChanges({ diary, api }: SyncContext): Promise<void> {
-  let { cursor } = await readSyncState(diary.database.read);
-  let hasMore = true;
-  while (hasMore) {
-    const page: ApiSchemas['PullResponse'] = await api.request('get', '/sync/pull', {
-      query: { since: cursor ?? undefined },
-    });
-    const clockOffsetMs = getClockOffsetMs(diary, page.serverTime);
-    await diary.database.write(async (tx) => {
-      await applyPullPage(tx, diary.userId, page);
-      await writeSyncState(tx, {
-        cursor: page.cursor,
-        lastCommitId: page.lastCommitId,
-        clockOffsetMs,
-      });
-    });
-    ({ cursor, hasMore } = page);
-  }
+type PullPage = ApiSchemas['PullResponse'];
 
+function fetchPage(api: ApiClient, cursor: string | null): Promise<PullPage> {
+  return api.request('get', '/sync/pull', { query: { since: cursor ?? undefined } });
+}
+
+/** A page and its cursor commit together, and the last page with the removals of the whole pull. */
+async function storePage({ diary }: SyncContext, page: PullPage): Promise<void> {
+  const { cursor, lastCommitId, hasMore, serverTime } = page;
+  const clockOffsetMs = getClockOffsetMs(diary, serverTime);
   const unusedPaths = await diary.database.write(async (tx) => {
+    await applyPullPage(tx, diary.userId, page);
+    await writeSyncState(tx, { cursor, lastCommitId, clockOffsetMs });
+    if (hasMore) {
+      return [];
+    }
     await writeSyncState(tx, { lastPulledAt: diary.platform.clock.getNow().toISOString() });
     return applyRemovals(tx, diary.userId);
   });
   await deleteFiles(diary, unusedPaths);
+}
+
+/** Pulls until the server has no more pages. Each page is stored while the next one downloads. */
+export async function pullChanges(context: SyncContext): Promise<void> {
+  const { cursor } = await readSyncState(context.diary.database.read);
+  let page = await fetchPage(context.api, cursor);
+  while (page.hasMore) {
+    [page] = await Promise.all([fetchPage(context.api, page.cursor), storePage(context, page)]);
+  }
+  await storePage(context, page);
 }
