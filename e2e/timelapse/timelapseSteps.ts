@@ -4,7 +4,7 @@ import { writePhotoMetadata } from '@/features/photos/utils/writePhotoMetadata';
 
 import { expect, type Phone } from '../harness';
 
-export const TREE_NAME = 'Garden oak';
+const TREE_NAME = 'Garden oak';
 /** Aligning and encoding use the processor for longer than a screen takes to appear. */
 export const MEDIA_TIMEOUT = { timeout: 120_000 };
 
