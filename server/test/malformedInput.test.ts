@@ -86,7 +86,7 @@ function createBody(
 
 for (const operation of OPERATIONS) {
   it(`${operation.route} answers malformed input without a server error`, async () => {
-    const fixture = await createFixture(server);
+    const fixture = await createFixture(server, { privacy: 'public' });
     const { tree, visit, photo, owner, keeper } = fixture;
     const ids = [tree.id, visit.id, photo.id, owner.id, keeper.id];
     const actors = fc.constantFrom('owner' as const, 'keeper' as const);

@@ -1,4 +1,5 @@
 import { removeMember } from '../../src/modules/members/service.ts';
+import type { TreeFields } from '../changes.ts';
 import { createKeeper, createSharedTree, createVisit } from '../scenarios.ts';
 import type { TestClient, TestServer } from '../testServer.ts';
 
@@ -19,9 +20,9 @@ export interface PermissionRow {
   expected: [Outcome, Outcome, Outcome, Outcome, Outcome];
 }
 
-/** Creates a private tree with every actor, and one visit by the keeper with an uploaded photo. */
-export async function createFixture(server: TestServer) {
-  const { tree, owner, keeper } = await createSharedTree(server);
+/** Creates a tree, private by default, with every actor, and one visit by the keeper with an uploaded photo. */
+export async function createFixture(server: TestServer, fields?: TreeFields) {
+  const { tree, owner, keeper } = await createSharedTree(server, fields);
   const removedKeeper = await createKeeper(server, tree.id, 'Rex');
   await removeMember(server.dependencies, {
     treeId: tree.id,

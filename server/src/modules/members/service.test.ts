@@ -130,6 +130,14 @@ describe('transferOwnership', () => {
     expect((await replica.pull()).get(visit.id)).toMatchObject({ deletedBy: owner.id });
   });
 
+  it('succeeds when the former owner repeats it', async () => {
+    const { tree, owner, keeper } = await createSharedTree(server);
+    const transfer = { treeId: tree.id, userId: keeper.id, actorId: owner.id };
+    await transferOwnership(dependencies, transfer);
+
+    await expect(transferOwnership(dependencies, transfer)).resolves.toBeUndefined();
+  });
+
   it('refuses a new owner who is no keeper', async () => {
     const { tree, owner } = await createSharedTree(server);
     const stranger = await server.createUser();
