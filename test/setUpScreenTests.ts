@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // expo-router's test helpers replace Reanimated with this module, whose stubs ignore shared values.
@@ -20,3 +21,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+// Queries finish on real I/O, at times that no test controls.
+notifyManager.setNotifyFunction((notify) => act(notify));

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  labels: { flex: 1 },
-  value: { maxWidth: '45%' },
+  labels: { flex: 1, minWidth: '35%' },
+  value: { flexShrink: 1, maxWidth: '45%' },
 });

@@ -20,7 +20,7 @@ export interface PhotoImageProps {
   style?: StyleProp<ViewStyle>;
   /** Without a label, screen readers skip the image. */
   accessibilityLabel?: string;
-  /** Turn it off in a view that is captured as an image. */
+  /** Turn it off in a view that is captured as an image. The photo then loads off screen too. */
   isAnimated?: boolean;
   /** Called when the image has been drawn, or has failed to load. */
   onLoadEnd?: () => void;
@@ -65,6 +65,7 @@ export function PhotoImage({
           placeholderContentFit={contentFit}
           cachePolicy={variant === 'full' ? 'none' : 'memory'}
           transition={isAnimated && !isReducedMotion ? durationsMs.short : 0}
+          loading={isAnimated ? 'lazy' : 'eager'}
           onDisplay={onLoadEnd}
           onError={onLoadEnd}
           alt=""
