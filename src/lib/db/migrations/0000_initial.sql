@@ -8,9 +8,10 @@ CREATE TABLE `drafts` (
 );
 --> statement-breakpoint
 CREATE TABLE `invites` (
-	`token` text PRIMARY KEY NOT NULL,
+	`id` text PRIMARY KEY NOT NULL,
 	`treeId` text NOT NULL,
-	`createdBy` text NOT NULL,
+	`url` text,
+	`createdAt` text NOT NULL,
 	`expiresAt` text NOT NULL,
 	`revoked` integer DEFAULT false NOT NULL
 );

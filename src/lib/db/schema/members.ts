@@ -19,11 +19,13 @@ export const memberships = sqliteTable(
   (table) => [primaryKey({ columns: [table.treeId, table.userId] })],
 );
 
-/** The invites that this device created. The server stores only a hash of each token. */
+/** The owner's invites, as last read from the server. */
 export const invites = sqliteTable('invites', {
-  token: text().primaryKey(),
+  id: text().primaryKey(),
   treeId: text().notNull(),
-  createdBy: text().notNull(),
+  /** `null` unless this device created the invite: the server stores only a hash of the token. */
+  url: text(),
+  createdAt: text().notNull(),
   expiresAt: text().notNull(),
   revoked: integer({ mode: 'boolean' }).notNull().default(false),
 });
