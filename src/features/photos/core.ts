@@ -6,3 +6,4 @@ export { MAX_CONCURRENT_DECODES, storeThumbnail } from './services/storeRendered
 export { PhotoError } from './utils/photoError';
 export { readPhotoMetadata } from './utils/readPhotoMetadata';
 export { writePhotoMetadata } from './utils/writePhotoMetadata';
+export type { DisplayPhoto, PhotoReference } from './utils/photoUris';

@@ -11,3 +11,8 @@ export { EditTreeScreen } from './screens/EditTreeScreen';
 export { MovePinScreen } from './screens/MovePinScreen';
 export { MoveVisitScreen } from './screens/MoveVisitScreen';
 export { NewTreeScreen } from './screens/NewTreeScreen';
+export { MemorialCard } from './components/MemorialCard';
+export { TreeHeading } from './components/TreeHeading';
+export { TreeHero, useHeroHeight } from './components/TreeHero';
+export { TreePaper } from './components/TreePaper';
+export { TreeTopBar, useTopBarHeight } from './components/TreeTopBar';

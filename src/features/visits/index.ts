@@ -6,3 +6,6 @@ export { LocalTimePicker } from './components/LocalTimePicker';
 export { OwnVisitBoundary } from './components/OwnVisitBoundary';
 export { EditVisitScreen } from './screens/EditVisitScreen';
 export { PhotoViewerScreen } from './screens/PhotoViewerScreen';
+export { PhotoLightbox } from './components/PhotoLightbox';
+export { VisitCollage } from './components/VisitCollage';
+export type { DisplayVisit } from './types';

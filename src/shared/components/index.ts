@@ -12,6 +12,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './ImmersiveTheme';
 export * from './LargeTitle';
+export * from './LinkField';
 export * from './OptionSheet';
 export * from './PickerRow';
 export * from './ProgressBar';

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from '@/features/photos';
-import type { Photo } from '@/lib/db';
+import { type DisplayPhoto, PhotoImage } from '@/features/photos';
 
 import { type CropLayout, getPlacement } from '../utils/cropLayout';
 import { normalizeSize } from '../utils/referenceFrames';
@@ -11,7 +10,7 @@ export interface AlignedPhotoProps extends Pick<
   ComponentProps<typeof PhotoImage>,
   'variant' | 'isAnimated' | 'onLoadEnd'
 > {
-  photo: Photo;
+  photo: DisplayPhoto;
   /** The result of `getCropLayout` for a set that includes `photo`. */
   layout: CropLayout;
   /** The height follows from the layout's aspect ratio. */

@@ -8,13 +8,13 @@ import { spacing } from '@/shared/constants/theme';
 import type { Size } from '@/shared/types/size';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import type { VisitPair } from '../utils/visitPair';
+import type { ComparableVisit, VisitPair } from '../utils/visitPair';
 
 /** A photo may be this much taller than its box, and trimmed, so that it reaches both edges. */
 const MAX_HEIGHT_OVERFLOW = 1.18;
 
 export interface PairWipeProps {
-  pair: VisitPair;
+  pair: VisitPair<ComparableVisit>;
   layout: CropLayout;
   bounds: Size;
 }

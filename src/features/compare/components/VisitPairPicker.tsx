@@ -3,22 +3,34 @@ import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { VisitCover } from '@/features/visits';
 import { Chip } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
 import { spacing } from '@/shared/constants/theme';
 
-import { findPairSide, PAIR_SIDES, type PairSide } from '../utils/visitPair';
-import type { PairSelection } from './VisitPairBoundary';
+import {
+  type ComparableVisit,
+  findPairSide,
+  PAIR_SIDES,
+  type PairIds,
+  type PairSide,
+  type VisitPair,
+} from '../utils/visitPair';
 import { THUMBNAIL_ITEM_WIDTH, VisitThumbnail } from './VisitThumbnail';
+
+export interface VisitPairPickerProps {
+  /** Oldest first. */
+  covers: ComparableVisit[];
+  pair: VisitPair<ComparableVisit>;
+  onPairChange: (ids: PairIds) => void;
+}
 
 /** A strip of all visits. A tap replaces the visit on the side that the chips select. */
 export function VisitPairPicker({
   covers,
   pair,
   onPairChange,
-}: Omit<PairSelection, 'tree'>): ReactElement {
-  const listRef = useRef<FlatList<VisitCover>>(null);
+}: VisitPairPickerProps): ReactElement {
+  const listRef = useRef<FlatList<ComparableVisit>>(null);
   const isReducedMotion = useReducedMotion();
   // The active side follows its visit, which changes sides when it passes the other one.
   const [activeVisitId, setActiveVisitId] = useState(pair.then.visit.id);

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
-import type { VisitCover } from '@/features/visits';
 import { Text, Touchable } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
 import { opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import type { PairSide } from '../utils/visitPair';
+import type { ComparableVisit, PairSide } from '../utils/visitPair';
 
 export const THUMBNAIL_ITEM_WIDTH = 72;
 const PHOTO_SIZE = 60;
@@ -17,7 +16,7 @@ const PHOTO_SIZE = 60;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 export interface VisitThumbnailProps {
-  visitCover: VisitCover;
+  visitCover: ComparableVisit;
   /** `undefined` if the visit is not one of the pair. */
   side: PairSide | undefined;
   onPress: () => void;

@@ -1,32 +1,23 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import Move from 'lucide-react-native/icons/move';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { canAlignVisit, getCropLayout } from '@/features/alignment';
 import { OriginalDownload } from '@/features/sync';
 import { useDiary } from '@/lib/diary/hooks';
-import { Button, IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Button, IconButton, Screen, ScreenHeader } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
-import { spacing } from '@/shared/constants/theme';
 
 import { AlignmentStatus } from '../components/AlignmentStatus';
-import { PairWipe } from '../components/PairWipe';
-import { PhotoStage } from '../components/PhotoStage';
+import { PairComparison } from '../components/PairComparison';
 import { type PairSelection, VisitPairBoundary } from '../components/VisitPairBoundary';
-import { VisitPairPicker } from '../components/VisitPairPicker';
-import { formatTimeApart } from '../utils/formatTimeApart';
 
 export function CompareScreen(): ReactElement {
   return (
-    <>
-      {/* On iOS a swipe anywhere would go back instead of moving the divider. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <VisitPairBoundary title={strings.title}>
-        {(selection) => <Comparison {...selection} />}
-      </VisitPairBoundary>
-    </>
+    <VisitPairBoundary title={strings.title}>
+      {(selection) => <Comparison {...selection} />}
+    </VisitPairBoundary>
   );
 }
 
@@ -64,28 +55,9 @@ function Comparison({ tree, ...selection }: PairSelection): ReactElement {
     >
       <OriginalDownload photo={then.cover} />
       <OriginalDownload photo={now.cover} />
-      <PhotoStage>
-        {(bounds) => <PairWipe pair={selection.pair} layout={layout} bounds={bounds} />}
-      </PhotoStage>
-      <View style={styles.summary}>
-        <Text role="heading" variant="title" style={styles.timeApart}>
-          {formatTimeApart(then.visit.takenAtLocal, now.visit.takenAtLocal)}
-        </Text>
+      <PairComparison {...selection} layout={layout}>
         <AlignmentStatus isLinedUp={layout.isLinedUp} alignableCovers={alignableCovers} />
-      </View>
-      <VisitPairPicker {...selection} />
+      </PairComparison>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  timeApart: { flex: 1 },
-});

@@ -1,10 +1,18 @@
+import type { DisplayPhoto } from '@/features/photos/core';
 import type { VisitCover } from '@/features/visits/core';
+import type { Visit } from '@/lib/db';
 
 export const PAIR_SIDES = ['then', 'now'] as const;
 
+/** A visit of this diary or of a public story. */
+export interface ComparableVisit {
+  visit: Pick<Visit, 'id' | 'takenAtLocal'>;
+  cover: DisplayPhoto;
+}
+
 export type PairSide = (typeof PAIR_SIDES)[number];
 /** Two different visits. `then` is the earlier one. */
-export type VisitPair = Record<PairSide, VisitCover>;
+export type VisitPair<Cover extends ComparableVisit = VisitCover> = Record<PairSide, Cover>;
 
 /** Visit ids, which may be missing or belong to a visit that was deleted since. */
 export type PairIds = Partial<Record<PairSide, string>>;
@@ -13,7 +21,10 @@ export type PairIds = Partial<Record<PairSide, string>>;
  * Finds `ids` in `covers`, which is oldest first. The first and the last visit replace unknown
  * ids. Returns `null` for fewer than two visits.
  */
-export function resolveVisitPair(covers: VisitCover[], ids: PairIds): VisitPair | null {
+export function resolveVisitPair<Cover extends ComparableVisit>(
+  covers: Cover[],
+  ids: PairIds,
+): VisitPair<Cover> | null {
   const chosenNow = covers.find(({ visit }) => visit.id === ids.now);
   const first =
     covers.find(({ visit }) => visit.id === ids.then) ??
@@ -30,6 +41,9 @@ export function resolveVisitPair(covers: VisitCover[], ids: PairIds): VisitPair 
     : { then: second, now: first };
 }
 
-export function findPairSide(pair: VisitPair, visitId: string): PairSide | undefined {
+export function findPairSide(
+  pair: VisitPair<ComparableVisit>,
+  visitId: string,
+): PairSide | undefined {
   return PAIR_SIDES.find((side) => pair[side].visit.id === visitId);
 }

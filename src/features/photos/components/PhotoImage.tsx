@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Photo } from '@/lib/db';
 import { useDiary } from '@/lib/diary/hooks';
 import { Icon } from '@/shared/components';
 import { durationsMs } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
+import { getPhotoUris, type PhotoReference } from '../utils/photoUris';
+
 export interface PhotoImageProps {
   /** `null` shows the placeholder. So does a photo whose files have not been downloaded. */
-  photo: Pick<Photo, 'localPath' | 'thumbnailPath'> | null;
+  photo: PhotoReference | null;
   /** `full` shows the thumbnail until the full photo has loaded, or while it is not downloaded. */
   variant?: 'thumbnail' | 'full';
   contentFit?: 'cover' | 'contain';
@@ -35,13 +36,12 @@ export function PhotoImage({
   isAnimated = true,
   onLoadEnd,
 }: PhotoImageProps): ReactElement {
-  const { files } = useDiary();
+  const { thumbnailUri, fullUri, isRemote } = getPhotoUris(useDiary(), photo);
   const { colors } = useTheme();
   const isReducedMotion = useReducedMotion();
-  const thumbnailPath = photo?.thumbnailPath ?? null;
-  const fullPath = photo?.localPath ?? null;
-  const path = variant === 'full' ? (fullPath ?? thumbnailPath) : (thumbnailPath ?? fullPath);
-  const hasPreview = thumbnailPath !== null && path !== thumbnailPath;
+  const uri = variant === 'full' ? (fullUri ?? thumbnailUri) : (thumbnailUri ?? fullUri);
+  const hasPreview = thumbnailUri !== null && uri !== thumbnailUri;
+  const localCachePolicy = variant === 'full' ? 'none' : 'memory';
 
   return (
     <View
@@ -54,16 +54,16 @@ export function PhotoImage({
       role={accessibilityLabel === undefined ? undefined : 'img'}
       aria-label={accessibilityLabel}
     >
-      {path === null ? (
+      {uri === null ? (
         <Icon icon={TreeDeciduous} color="ring" size={28} />
       ) : (
         <Image
-          source={files.getUri(path)}
-          placeholder={hasPreview ? files.getUri(thumbnailPath) : undefined}
-          recyclingKey={thumbnailPath ?? path}
+          source={uri}
+          placeholder={hasPreview ? thumbnailUri : undefined}
+          recyclingKey={thumbnailUri ?? uri}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-          cachePolicy={variant === 'full' ? 'none' : 'memory'}
+          cachePolicy={isRemote ? 'memory-disk' : localCachePolicy}
           transition={isAnimated && !isReducedMotion ? durationsMs.short : 0}
           loading={isAnimated ? 'lazy' : 'eager'}
           onDisplay={onLoadEnd}

@@ -1,24 +1,16 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { useSession } from '@/features/session';
 import { useDiary } from '@/lib/diary/hooks';
+import { useIsInForeground } from '@/shared/hooks/useIsInForeground';
 
 import { startSyncTriggers } from '../services/syncTriggers';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Keeps the open diary in sync while the user is signed in and the app is in the foreground. */
 export function useAutomaticSync(): void {
   const diary = useDiary();
   const { token } = useSession();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     return token !== null && isInForeground ? startSyncTriggers(diary) : undefined;

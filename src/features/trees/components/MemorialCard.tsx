@@ -9,7 +9,7 @@ import { spacing } from '@/shared/constants/theme';
 import { formatLifespan } from '../utils/memorialDates';
 
 export interface MemorialCardProps {
-  memorial: Memorial;
+  memorial: Omit<Memorial, 'remembranceDay'>;
 }
 
 export function MemorialCard({ memorial }: MemorialCardProps): ReactElement {

@@ -15,13 +15,16 @@ const strings = treeStrings.page;
 const MAX_DISPLAY_NAME_LENGTH = 32;
 
 export interface TreeHeadingProps {
-  tree: Tree;
+  tree: Pick<Tree, 'name' | 'species' | 'placeName' | 'privacy' | 'lat' | 'lng'>;
 }
 
 export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   const { name, species, placeName, privacy } = tree;
   const isLongName = name.length > MAX_DISPLAY_NAME_LENGTH;
-  const place = placeName === getDefaultPlaceName(tree) ? strings.near(placeName) : placeName;
+  const place =
+    placeName !== null && placeName === getDefaultPlaceName(tree)
+      ? strings.near(placeName)
+      : placeName;
 
   return (
     <View style={styles.heading}>

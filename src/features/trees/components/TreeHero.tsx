@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
@@ -7,8 +6,7 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 
-import { PhotoImage } from '@/features/photos';
-import type { Photo } from '@/lib/db';
+import { PhotoImage, type PhotoReference } from '@/features/photos';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { themes } from '@/shared/constants/theme';
 
@@ -27,12 +25,13 @@ export function useHeroHeight(): number {
 }
 
 export interface TreeHeroProps {
-  cover: Photo | null;
+  cover: PhotoReference | null;
   scrollY: SharedValue<number>;
+  onOpenCover: () => void;
 }
 
 /** The latest photo. It stretches on overscroll, and lags behind the page as that scrolls. */
-export function TreeHero({ cover, scrollY }: TreeHeroProps): ReactElement {
+export function TreeHero({ cover, scrollY, onOpenCover }: TreeHeroProps): ReactElement {
   const height = useHeroHeight();
   const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
   const animatedStyle = useAnimatedStyle(() => {
@@ -49,7 +48,7 @@ export function TreeHero({ cover, scrollY }: TreeHeroProps): ReactElement {
         <Pressable
           role="button"
           aria-label={treeStrings.page.openCover}
-          onPress={() => router.push(`/visit/${cover.visitId}`)}
+          onPress={onOpenCover}
           style={StyleSheet.absoluteFill}
         >
           <Fade color={SHADE_COLOR} height={SHADE_HEIGHT} topOpacity={0.5} bottomOpacity={0} />

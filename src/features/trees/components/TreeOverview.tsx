@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GrowthRingsCard } from '@/features/visits';
 import { Button, Card, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
-import { radii, spacing } from '@/shared/constants/theme';
-import { useTheme } from '@/shared/hooks/useTheme';
+import { spacing } from '@/shared/constants/theme';
 
 import type { TreeSummary } from '../services/treeSummaries';
 import { MemorialCard } from './MemorialCard';
 import { TreeActionRow } from './TreeActionRow';
 import { TreeHeading } from './TreeHeading';
 import type { TreePageSlots } from './treePageSlots';
+import { TreePaper } from './TreePaper';
 
 export interface TreeOverviewProps extends Pick<TreePageSlots, 'actions' | 'renderSection'> {
   summary: TreeSummary;
@@ -27,11 +27,10 @@ export function TreeOverview({
   actions = [],
   renderSection,
 }: TreeOverviewProps): ReactElement {
-  const { colors } = useTheme();
   const { tree, visitCount } = summary;
 
   return (
-    <View style={[styles.paper, { backgroundColor: colors.background }]}>
+    <TreePaper>
       <TreeHeading tree={tree} />
       {tree.memorial !== null && <MemorialCard memorial={tree.memorial} />}
       <TreeActionRow summary={summary} actions={actions} />
@@ -56,20 +55,11 @@ export function TreeOverview({
           />
         </Card>
       )}
-    </View>
+    </TreePaper>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: {
-    gap: spacing.lg,
-    marginTop: -radii.sheet,
-    paddingTop: spacing.screen,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.xs,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
   emptyCard: { gap: spacing.sm, padding: spacing.screen },
   emptyButton: { marginTop: spacing.sm },
 });

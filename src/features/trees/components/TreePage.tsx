@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -63,12 +64,17 @@ export function TreePage({
             previousEntry={timeline.data?.[index - 1]}
             lat={tree.lat}
             status={slots.renderVisitStatus?.(item)}
+            onOpenPhoto={(photoId) => router.push(`/visit/${item.visit.id}?photoId=${photoId}`)}
             onOpenMenu={visitMenu.getOpenHandler({ entry: item })}
           />
         )}
         ListHeaderComponent={
           <>
-            <TreeHero cover={cover} scrollY={scrollY} />
+            <TreeHero
+              cover={cover}
+              scrollY={scrollY}
+              onOpenCover={() => cover && router.push(`/visit/${cover.visitId}`)}
+            />
             <TreeOverview
               summary={summary}
               visitDays={visitDays}

@@ -61,6 +61,16 @@ export function moveTreePin(
   });
 }
 
+export function setTreePrivacy(
+  diary: Diary,
+  { treeId, ...patch }: { treeId: string } & Pick<Tree, 'privacy' | 'exactLocation'>,
+): Promise<void> {
+  return writeRecords(diary, async (writer) => {
+    await requireOwnTree(diary, writer, treeId);
+    await writer.update('tree', treeId, patch);
+  });
+}
+
 /** Marks only the tree row, so that a restore brings back exactly the visits that were live. */
 export function deleteTree(diary: Diary, treeId: string): Promise<void> {
   return writeRecords(diary, async (writer) => {

@@ -22,7 +22,10 @@ export function formatMemorialDate(date: string): string {
 }
 
 /** Returns `null` if neither date is known. */
-export function formatLifespan({ bornDate, diedDate }: Memorial): string | null {
+export function formatLifespan({
+  bornDate,
+  diedDate,
+}: Pick<Memorial, 'bornDate' | 'diedDate'>): string | null {
   const born = bornDate && formatMemorialDate(bornDate);
   const died = diedDate && formatMemorialDate(diedDate);
   if (born && died) {

@@ -6,14 +6,14 @@ import { visitStrings } from '@/shared/constants/strings/visits';
 import { spacing } from '@/shared/constants/theme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import type { TimelineVisit } from '../services/timeline';
+import type { DisplayVisit } from '../types';
 import { VisitAuthor } from './VisitAuthor';
 
 /** A longer note scrolls, so that it never hides the photo. */
 const MAX_NOTE_HEIGHT = 116;
 
 export interface PhotoCaptionProps {
-  entry: TimelineVisit;
+  entry: DisplayVisit;
 }
 
 export function PhotoCaption({ entry }: PhotoCaptionProps): ReactElement {

@@ -8,18 +8,16 @@ import {
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
 
-import { PhotoImage } from '@/features/photos';
+import { type DisplayPhoto, PhotoImage } from '@/features/photos';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { spacing } from '@/shared/constants/theme';
-
-import type { TreePhoto } from '../services/treePhotos';
 
 /** The photo on screen and one on either side. Each is decoded at full size. */
 const MOUNTED_PHOTO_COUNT = 3;
 const DISMISS_PULL_DISTANCE = 120;
 
 export interface PhotoGalleryProps {
-  photos: TreePhoto[];
+  photos: DisplayPhoto[];
   index: number;
   accessibilityLabel: string;
   onIndexChange: (index: number) => void;

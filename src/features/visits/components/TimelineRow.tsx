@@ -9,19 +9,20 @@ import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 import { getSeason } from '@/shared/utils/seasons';
 
-import type { TimelineVisit } from '../services/timeline';
+import type { DisplayVisit } from '../types';
 import { VisitAuthor } from './VisitAuthor';
 import { VisitCollage } from './VisitCollage';
 
 const DOT_SIZE = 10;
 
 export interface TimelineRowProps {
-  entry: TimelineVisit;
+  entry: DisplayVisit;
   /** The row above. A year heading shows unless it is from the same year. */
-  previousEntry: TimelineVisit | undefined;
+  previousEntry: DisplayVisit | undefined;
   /** The tree's latitude, which decides the seasons. */
   lat: number;
-  status: ReactNode;
+  status?: ReactNode;
+  onOpenPhoto: (photoId: string) => void;
   /** `undefined` if the user can do nothing with this visit. */
   onOpenMenu: (() => void) | undefined;
 }
@@ -31,6 +32,7 @@ export function TimelineRow({
   previousEntry,
   lat,
   status,
+  onOpenPhoto,
   onOpenMenu,
 }: TimelineRowProps): ReactElement {
   const { colors } = useTheme();
@@ -62,7 +64,7 @@ export function TimelineRow({
         )}
       </View>
       <View style={[styles.body, { borderColor: colors.border }]}>
-        <VisitCollage entry={entry} />
+        <VisitCollage entry={entry} onOpenPhoto={onOpenPhoto} />
         {note !== '' && <Text>{note}</Text>}
         {status}
       </View>

@@ -7,10 +7,10 @@ import { Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { visitStrings } from '@/shared/constants/strings/visits';
 
-import type { TimelineVisit } from '../services/timeline';
+import type { DisplayVisit } from '../types';
 
 export interface VisitAuthorProps {
-  entry: TimelineVisit;
+  entry: DisplayVisit;
 }
 
 export function VisitAuthor({ entry: { visit, author } }: VisitAuthorProps): ReactElement {

@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoImage } from '@/features/photos';
-import type { Photo } from '@/lib/db';
+import { type DisplayPhoto, PhotoImage } from '@/features/photos';
 import { Badge, Touchable } from '@/shared/components';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { radii, spacing } from '@/shared/constants/theme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import type { TimelineVisit } from '../services/timeline';
+import type { DisplayVisit } from '../types';
 
 const MAX_TILE_COUNT = 3;
 const TILE_GAP = 3;
@@ -19,11 +17,17 @@ const MIN_ASPECT_RATIO = 0.9;
 const MAX_ASPECT_RATIO = 1.8;
 
 export interface VisitCollageProps {
-  entry: TimelineVisit;
+  entry: DisplayVisit;
+  coverVariant?: 'thumbnail' | 'full';
+  onOpenPhoto: (photoId: string) => void;
 }
 
 /** One photo, two side by side, or the cover with the next two beside it. */
-export function VisitCollage({ entry: { visit, photos } }: VisitCollageProps): ReactElement | null {
+export function VisitCollage({
+  entry: { visit, photos },
+  coverVariant,
+  onOpenPhoto,
+}: VisitCollageProps): ReactElement | null {
   const [cover, ...sidePhotos] = photos.slice(0, MAX_TILE_COUNT);
   if (cover === undefined) {
     return null;
@@ -34,16 +38,20 @@ export function VisitCollage({ entry: { visit, photos } }: VisitCollageProps): R
       ? COLLAGE_ASPECT_RATIO
       : Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, cover.width / cover.height));
 
-  function renderTile(photo: Photo, flex: number): ReactElement {
+  function renderTile(photo: DisplayPhoto, flex: number): ReactElement {
     const position = photos.indexOf(photo) + 1;
     return (
       <Touchable
         key={position}
         aria-label={visitStrings.openPhoto(date, position, photos.length)}
-        onPress={() => router.push(`/visit/${visit.id}?photoId=${photo.id}`)}
+        onPress={() => onOpenPhoto(photo.id)}
         style={{ flex }}
       >
-        <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+        <PhotoImage
+          photo={photo}
+          variant={photo === cover ? coverVariant : 'thumbnail'}
+          style={StyleSheet.absoluteFill}
+        />
       </Touchable>
     );
   }

@@ -3,6 +3,8 @@ export const commonStrings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  copyLink: 'Copy link',
+  linkCopied: 'Link copied',
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
