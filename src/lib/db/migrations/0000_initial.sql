@@ -70,6 +70,13 @@ CREATE TABLE `reminders` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reminders_by_tree` ON `reminders` (`treeId`,`kind`);--> statement-breakpoint
+CREATE TABLE `cached_feed` (
+	`sortIndex` integer PRIMARY KEY NOT NULL,
+	`treeId` text NOT NULL,
+	`authorId` text NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `follows` (
 	`followerId` text NOT NULL,
 	`targetType` text NOT NULL,

@@ -1,4 +1,6 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ApiSchemas } from '@/lib/api';
 
 export const likes = sqliteTable(
   'likes',
@@ -15,3 +17,11 @@ export const follows = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.followerId, table.targetType, table.targetId] })],
 );
+
+/** The Following feed as it was last loaded, for reading offline. */
+export const cachedFeed = sqliteTable('cached_feed', {
+  sortIndex: integer().primaryKey(),
+  treeId: text().notNull(),
+  authorId: text().notNull(),
+  item: text({ mode: 'json' }).$type<ApiSchemas['FeedItem']>().notNull(),
+});
