@@ -25,7 +25,7 @@ function clampScale(unitsPerPoint: number, size: Size): number {
 }
 
 /** Keeps the zoom in range, and the viewport between the top and the bottom of the world. */
-export function clampCamera(camera: ScaledCamera, size: Size): ScaledCamera {
+function clampCamera(camera: ScaledCamera, size: Size): ScaledCamera {
   'worklet';
   const unitsPerPoint = clampScale(camera.unitsPerPoint, size);
   const halfHeight = (size.height / 2) * unitsPerPoint;

@@ -3,6 +3,9 @@ import { and, isNull, type SQL, sql } from 'drizzle-orm';
 import { isLiveTree, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
+/** Years compare as text of four digits. */
+const AFTER_LAST_YEAR = '9999';
+
 /** The unary plus keeps SQLite from reading visits tree by tree, which is slower than one scan. */
 export function belongsToTree(treeCondition: SQL): SQL {
   return sql`+${visits.treeId} in (select ${trees.id} from ${trees} where ${treeCondition})`;
@@ -21,7 +24,16 @@ export const visitMonth = sql<number>`cast(substr(${visits.takenAtLocal}, 6, 2) 
 
 /** Returns the years that have a visit, latest first. */
 export async function listVisitYears(diary: Diary): Promise<number[]> {
-  const year = sql`substr(${visits.takenAtLocal}, 1, 4)`.mapWith(Number);
-  const rows = await diary.database.read.selectDistinct({ year }).from(visits).where(isLiveVisit);
-  return rows.map((row) => row.year).sort((first, second) => second - first);
+  // Each step seeks the latest visit before the year just found, so no query reads every visit.
+  const rows = await diary.database.read.values<[string]>(sql`
+    with recursive years(year) as (
+      select ${AFTER_LAST_YEAR}
+      union all
+      select (select substr(${visits.takenAtLocal}, 1, 4) from ${visits}
+        where ${visits.takenAtLocal} < years.year and ${isLiveVisit}
+        order by ${visits.takenAtLocal} desc limit 1)
+      from years where year is not null
+    )
+    select year from years where year < ${AFTER_LAST_YEAR} order by year desc`);
+  return rows.map(([year]) => Number(year));
 }

@@ -107,3 +107,9 @@ it('shows each tree with the photo of its last visit in the year', async () => {
 
   expect(tree?.thumbnailPath).toBe(`thumbnails/${visits[0]!.photoId}.jpg`);
 });
+
+it('lists each year with a visit once, latest first', async () => {
+  await createVisitedTree('Oak', ['2019-01-01', '2025-01-01', '2025-12-31', '2024-12-31']);
+
+  expect(await listVisitYears(diary)).toEqual([2025, 2024, 2019]);
+});
