@@ -7,7 +7,10 @@ import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-export interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+export interface ConfirmSheetProps extends Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'canSwipeToClose'
+> {
   title: string;
   message: string;
   confirmLabel: string;

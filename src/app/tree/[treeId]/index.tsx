@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useAlignmentMenuActions } from '@/features/alignment';
 import { COMPARE_ACTIONS } from '@/features/compare';
 import { getExportMenuAction } from '@/features/export';
+import { HandOverOffer, inviteAction, TreeKeepers } from '@/features/memberships';
 import { TreeReminders } from '@/features/reminders';
 import { UploadStatus, useSyncRefresh } from '@/features/sync';
 import { timelapseAction } from '@/features/timelapse';
 import { type TreeAction, TreeScreen } from '@/features/trees';
 
-const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS, timelapseAction];
+const ACTIONS: TreeAction[] = [...COMPARE_ACTIONS, timelapseAction, inviteAction];
 
 export default function TreeRoute(): ReactElement {
   const getVisitMenuActions = useAlignmentMenuActions();
@@ -20,7 +21,15 @@ export default function TreeRoute(): ReactElement {
       getVisitMenuActions={getVisitMenuActions}
       renderVisitStatus={({ photos }) => <UploadStatus photos={photos} />}
       onRefresh={refresh}
-      renderSection={({ tree }) => <TreeReminders tree={tree} />}
+      renderSection={({ tree }) => (
+        <>
+          <TreeKeepers tree={tree} />
+          <TreeReminders tree={tree} />
+        </>
+      )}
+      renderDeleteContent={({ tree }, closeSheet) => (
+        <HandOverOffer treeId={tree.id} onAccept={closeSheet} />
+      )}
     />
   );
 }

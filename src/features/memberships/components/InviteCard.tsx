@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoImage } from '@/features/photos';
+import type { TreeSummary } from '@/features/trees';
+import { Card, LinkField, Text } from '@/shared/components';
+import { membershipStrings } from '@/shared/constants/strings/memberships';
+import { radii, spacing } from '@/shared/constants/theme';
+
+const strings = membershipStrings.invite;
+
+export interface InviteCardProps {
+  summary: TreeSummary;
+  url: string | null;
+}
+
+export function InviteCard({ summary: { tree, cover }, url }: InviteCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <PhotoImage photo={cover} style={styles.photo} />
+        <View style={styles.labels}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {tree.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {url === null ? strings.noLink : strings.linkNotice}
+          </Text>
+        </View>
+      </View>
+      {url !== null && <LinkField url={url} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: 88, height: 88, borderRadius: radii.control },
+  labels: { flex: 1, gap: spacing.xs },
+});
