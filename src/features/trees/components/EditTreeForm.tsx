@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import type { Tree } from '@/lib/db';
@@ -17,7 +17,8 @@ export interface EditTreeFormProps {
 }
 
 export function EditTreeForm({ tree }: EditTreeFormProps): ReactElement {
-  const form = useTreeForm(getTreeFormValues(tree));
+  const [initialValues] = useState(() => getTreeFormValues(tree));
+  const form = useTreeForm(initialValues);
   const { isDirty } = useFormState({ control: form.control });
   const save = useDiaryMutation(updateTree);
   const treeHref = `/tree/${tree.id}` as const;
@@ -31,7 +32,7 @@ export function EditTreeForm({ tree }: EditTreeFormProps): ReactElement {
       saveLabel={commonStrings.save}
       isSaving={save.isPending}
       saveError={save.error}
-      onSave={(values) => save.mutate({ treeId: tree.id, values })}
+      onSave={(values) => save.mutate({ treeId: tree.id, initialValues, values })}
     >
       <FormExitGuard isDirty={isDirty} isSaved={save.isSuccess} fallbackHref={treeHref} />
     </TreeForm>

@@ -1,15 +1,32 @@
 import { createTestDiary, createTestTree } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { writeRecords } from '@/lib/diary';
 
 async function renameTreeInForm() {
   const diary = await createTestDiary();
-  await renderApp(diary.platform, `/tree/${await createTestTree(diary)}`);
+  const treeId = await createTestTree(diary);
+  await renderApp(diary.platform, `/tree/${treeId}`);
   await pressButton('Tree options');
   await pressButton('Edit');
   await fillField('Name', 'Older oak');
+  return { diary, treeId };
 }
+
+it('keeps a change that arrives while the form is open', async () => {
+  const { diary, treeId } = await renameTreeInForm();
+  await act(() =>
+    writeRecords(diary, (writer) => writer.update('tree', treeId, { storyNote: 'Synced note' })),
+  );
+  await screen.findByText('Synced note', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Older oak' });
+  expect(screen.getByText('Synced note')).toBeOnTheScreen();
+});
 
 it('shows the change on the Tree Page after a save', async () => {
   await renameTreeInForm();

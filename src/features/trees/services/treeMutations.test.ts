@@ -1,7 +1,7 @@
 import { createTestDiary, createTestPhoto, createTestTree, createTestVisit } from '@test/factories';
 
 import { createDraft, getDraft, listVisitCovers } from '@/features/visits/core';
-import type { Diary } from '@/lib/diary';
+import { type Diary, writeRecords } from '@/lib/diary';
 
 import { getDraftFormValues, getTreeFormValues } from '../utils/treeFormValues';
 import { createTreeFromDraft, deleteTree, moveTreePin, updateTree } from './treeMutations';
@@ -71,11 +71,65 @@ describe('updateTree', () => {
     const diary = await createTestDiary();
     const treeId = await createTestTree(diary);
     const name = `<script>"Nan's", ../ 🌳`;
-    const values = { ...getTreeFormValues(await getTree(diary, treeId)), name };
+    const initialValues = getTreeFormValues(await getTree(diary, treeId));
 
-    await updateTree(diary, { treeId, values });
+    await updateTree(diary, { treeId, initialValues, values: { ...initialValues, name } });
 
     expect((await getTree(diary, treeId)).name).toBe(name);
+  });
+
+  describe('after a sync changed the tree', () => {
+    const memorial = {
+      personName: 'Alan',
+      bornDate: null,
+      diedDate: null,
+      dedication: 'Dad',
+      remembranceDay: null,
+    };
+
+    async function saveAfterSync(syncedPatch, getChanges) {
+      const diary = await createTestDiary();
+      const treeId = await createTestTree(diary, { species: 'Oak', memorial });
+      const initialValues = getTreeFormValues(await getTree(diary, treeId));
+      await writeRecords(diary, (writer) => writer.update('tree', treeId, syncedPatch));
+      const values = { ...initialValues, ...getChanges(initialValues) };
+      await updateTree(diary, { treeId, initialValues, values });
+      return getTree(diary, treeId);
+    }
+
+    function changeDedication(values) {
+      return { memorial: { ...values.memorial, dedication: 'Our dad' } };
+    }
+
+    it('keeps the fields that the user did not change', async () => {
+      const syncedPatch = { storyNote: 'Planted in 1990', ...BATH, memorial: null };
+
+      const tree = await saveAfterSync(syncedPatch, () => ({ name: 'Older oak' }));
+
+      expect(tree).toMatchObject({ ...syncedPatch, name: 'Older oak' });
+    });
+
+    it('merges the fields of a memorial', async () => {
+      const syncedPatch = { memorial: { ...memorial, personName: 'Alan Whitlock' } };
+
+      const tree = await saveAfterSync(syncedPatch, changeDedication);
+
+      expect(tree.memorial).toMatchObject({ personName: 'Alan Whitlock', dedication: 'Our dad' });
+    });
+
+    it('restores a removed memorial that the user edited', async () => {
+      const tree = await saveAfterSync({ memorial: null }, changeDedication);
+
+      expect(tree.memorial).toMatchObject({ personName: 'Alan', dedication: 'Our dad' });
+    });
+
+    it('does not pair a typed species with the synced taxon id', async () => {
+      const tree = await saveAfterSync({ species: 'Bur oak', taxonId: 7 }, () => ({
+        species: 'Elm',
+      }));
+
+      expect(tree).toMatchObject({ species: 'Elm', taxonId: null });
+    });
   });
 
   it('rejects an edit by a keeper', async () => {
@@ -83,7 +137,9 @@ describe('updateTree', () => {
     const treeId = await createTestTree({ ...diary, userId: 'maya' });
     const values = getTreeFormValues(await getTree(diary, treeId));
 
-    await expect(updateTree(diary, { treeId, values })).rejects.toThrow('not the owner');
+    await expect(updateTree(diary, { treeId, initialValues: values, values })).rejects.toThrow(
+      'not the owner',
+    );
   });
 });
 

@@ -1,13 +1,20 @@
 import { and, eq } from 'drizzle-orm';
 
 import { commitDraft } from '@/features/visits/core';
-import { isLiveTree, type RecordWriter, type Tree, trees } from '@/lib/db';
+import {
+  invites,
+  isLiveTree,
+  type RecordWriter,
+  type Transaction,
+  type Tree,
+  trees,
+} from '@/lib/db';
 import { type Diary, writeRecords } from '@/lib/diary';
 import type { Coordinates } from '@/shared/types/geo';
 
 import type { TreeFormValues } from '../schema';
 import { getPlaceNameAfterMove } from '../utils/placeName';
-import { parseTreeForm } from '../utils/treeFormValues';
+import { applyFormChanges, parseTreeForm, type TreeFormEdit } from '../utils/treeFormValues';
 import { canEditTree } from '../utils/treePermissions';
 import { insertTree } from './insertTree';
 
@@ -39,14 +46,14 @@ export async function createTreeFromDraft(
   });
 }
 
-export async function updateTree(
+/** Writes only what the user changed, because a sync can change the tree while its form is open. */
+export function updateTree(
   diary: Diary,
-  { treeId, values }: { treeId: string; values: TreeFormValues },
+  { treeId, ...edit }: TreeFormEdit & { treeId: string },
 ): Promise<void> {
-  const patch = parseTreeForm(values);
-  await writeRecords(diary, async (writer) => {
-    await requireOwnTree(diary, writer, treeId);
-    await writer.update('tree', treeId, patch);
+  return writeRecords(diary, async (writer) => {
+    const tree = await requireOwnTree(diary, writer, treeId);
+    await writer.update('tree', treeId, parseTreeForm(applyFormChanges(tree, edit)));
   });
 }
 
@@ -71,10 +78,16 @@ export function setTreePrivacy(
   });
 }
 
+/** Mirrors the server, which revokes them on a deletion, a transfer or a keeper's removal. */
+export async function deleteTreeInvites(tx: Transaction, treeId: string): Promise<void> {
+  await tx.delete(invites).where(eq(invites.treeId, treeId));
+}
+
 /** Marks only the tree row, so that a restore brings back exactly the visits that were live. */
 export function deleteTree(diary: Diary, treeId: string): Promise<void> {
   return writeRecords(diary, async (writer) => {
     await requireOwnTree(diary, writer, treeId);
     await writer.update('tree', treeId, { deletedAt: writer.timestamp });
+    await deleteTreeInvites(writer.tx, treeId);
   });
 }

@@ -1,5 +1,6 @@
 import type { Draft, Memorial, Tree } from '@/lib/db';
 import type { Coordinates } from '@/shared/types/geo';
+import { pickChangedFields } from '@/shared/utils/pickChangedFields';
 
 import { treeFormSchema, type TreeFormValues } from '../schema';
 import type { NewTree } from '../services/insertTree';
@@ -7,6 +8,12 @@ import { getMonthDay } from './memorialDates';
 import { getDefaultPlaceName } from './placeName';
 
 type MemorialValues = TreeFormValues['memorial'];
+
+export interface TreeFormEdit {
+  /** What the form showed when it opened. */
+  initialValues: TreeFormValues;
+  values: TreeFormValues;
+}
 
 export function getRemembranceDay({ remembranceDay, diedDate }: MemorialValues): string | null {
   return remembranceDay ?? getMonthDay(diedDate);
@@ -45,6 +52,32 @@ export function getTreeFormValues(tree: Tree): TreeFormValues {
     isMemorial: tree.memorial !== null,
     memorial: toMemorialValues(tree.memorial),
   };
+}
+
+/** Returns the current values of `tree`, with the fields that the user changed replaced. */
+export function applyFormChanges(
+  tree: Tree,
+  { initialValues, values }: TreeFormEdit,
+): TreeFormValues {
+  const currentValues = getTreeFormValues(tree);
+  const changes = pickChangedFields(initialValues, values);
+  const memorialChanges = pickChangedFields(initialValues.memorial, values.memorial);
+  const result = { ...currentValues, ...changes };
+
+  // A taxon id is valid only with the species that it was chosen for.
+  if ('species' in changes || 'taxonId' in changes) {
+    result.species = values.species;
+    result.taxonId = values.taxonId;
+  }
+  // An edit of a memorial that was removed meanwhile restores it, so that the text is not lost.
+  if ('isMemorial' in changes || Object.keys(memorialChanges).length > 0) {
+    const baseMemorial = currentValues.isMemorial ? currentValues.memorial : values.memorial;
+    result.isMemorial = values.isMemorial;
+    result.memorial = { ...baseMemorial, ...memorialChanges };
+  } else {
+    result.memorial = currentValues.memorial;
+  }
+  return result;
 }
 
 /** Returns the position of the first photo that has one. */

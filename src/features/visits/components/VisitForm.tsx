@@ -24,8 +24,9 @@ import { radii } from '@/shared/constants/theme';
 import { getErrorMessage } from '@/shared/utils/errors';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 import { getLocalDay, replaceLocalDay } from '@/shared/utils/localTime';
+import { pickChangedFields } from '@/shared/utils/pickChangedFields';
 
-import { visitFormSchema } from '../schema';
+import { visitFormSchema, type VisitFormValues } from '../schema';
 import type { TimelineVisit } from '../services/timeline';
 import { updateVisit } from '../services/visitMutations';
 import { LocalTimePicker } from './LocalTimePicker';
@@ -37,13 +38,14 @@ export interface VisitFormProps {
 }
 
 export function VisitForm({ entry: { visit, photos } }: VisitFormProps): ReactElement {
+  const [initialValues] = useState<VisitFormValues>({
+    takenAtLocal: visit.takenAtLocal,
+    isDateEstimated: visit.isDateEstimated,
+    note: visit.note,
+  });
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(visitFormSchema),
-    defaultValues: {
-      takenAtLocal: visit.takenAtLocal,
-      isDateEstimated: visit.isDateEstimated,
-      note: visit.note,
-    },
+    defaultValues: initialValues,
   });
   const [takenAtLocal, isDateEstimated] = useWatch({
     control,
@@ -52,6 +54,10 @@ export function VisitForm({ entry: { visit, photos } }: VisitFormProps): ReactEl
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const save = useDiaryMutation(updateVisit);
   const treeHref = `/tree/${visit.treeId}` as const;
+
+  function saveChanges(values: VisitFormValues): void {
+    save.mutate({ visitId: visit.id, values: pickChangedFields(initialValues, values) });
+  }
 
   function changeDay(day: string): void {
     setValue('takenAtLocal', replaceLocalDay(takenAtLocal, day), { shouldDirty: true });
@@ -71,7 +77,7 @@ export function VisitForm({ entry: { visit, photos } }: VisitFormProps): ReactEl
           <Button
             label={commonStrings.save}
             isLoading={save.isPending}
-            onPress={handleSubmit((values) => save.mutate({ visitId: visit.id, values }))}
+            onPress={handleSubmit(saveChanges)}
           />
         </>
       }

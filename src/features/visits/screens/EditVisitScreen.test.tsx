@@ -3,7 +3,9 @@ import { createFakePlatform } from '@test/fakes/createFakePlatform';
 import { createStubDatePicker } from '@test/fakes/createStubDatePicker';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/screenActions';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { writeRecords } from '@/lib/diary';
 
 import { getVisitDetails } from '../services/timeline';
 
@@ -28,6 +30,21 @@ it('saves a corrected date as no longer estimated', async () => {
   expect((await getVisitDetails(diary, visitId))?.visit).toMatchObject({
     takenAtLocal: '2020-10-18T10:00:00',
     isDateEstimated: false,
+  });
+});
+
+it('keeps a date that arrives while the form is open', async () => {
+  const { diary, visitId } = await openVisitForm();
+  const syncedPatch = { takenAtLocal: '2021-03-04T09:00:00', isDateEstimated: false };
+  await fillField('Note', 'Frost');
+  await act(() => writeRecords(diary, (writer) => writer.update('visit', visitId, syncedPatch)));
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen.queryByText('Edit visit')).toBeNull());
+  expect((await getVisitDetails(diary, visitId))?.visit).toMatchObject({
+    ...syncedPatch,
+    note: 'Frost',
   });
 });
 

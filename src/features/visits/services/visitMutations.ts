@@ -47,16 +47,17 @@ function markVisitDeleted(diary: Diary, writer: RecordWriter, visitId: string): 
   return writer.update('visit', visitId, { deletedAt: writer.timestamp, deletedBy: diary.userId });
 }
 
+/** `values` holds only the changed fields, so that a change from a sync is not overwritten. */
 export async function updateVisit(
   diary: Diary,
-  { visitId, values }: { visitId: string; values: VisitFormValues },
+  { visitId, values }: { visitId: string; values: Partial<VisitFormValues> },
 ): Promise<void> {
-  const { takenAtLocal, isDateEstimated, note } = visitFormSchema.parse(values);
+  const { takenAtLocal, isDateEstimated, note } = visitFormSchema.partial().parse(values);
   await writeRecords(diary, async (writer) => {
     const visit = await requireOwnVisit(diary, writer, visitId);
     // Without a stored offset, resolving an unchanged time in another zone would move `takenAt`.
     const captureTime =
-      takenAtLocal === visit.takenAtLocal
+      takenAtLocal === undefined || takenAtLocal === visit.takenAtLocal
         ? {}
         : resolveCaptureTime(takenAtLocal, visit.utcOffsetMinutes);
     await writer.update('visit', visitId, { ...captureTime, isDateEstimated, note });
