@@ -8,6 +8,8 @@ const PRODUCTION_SETTINGS = {
   SMTP_URL: 'smtps://mail.example',
   MAIL_FROM: 'hello@leafback.example',
   AUTH_SECRET: 'k'.repeat(32),
+  OPERATOR_NAME: 'Leafback Ltd',
+  CONTACT_EMAIL: 'hello@leafback.example',
   TRUSTED_PROXY_COUNT: '1',
   PHOTO_DIRECTORY: '/var/lib/leafback',
 };

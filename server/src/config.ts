@@ -11,9 +11,17 @@ const DEVELOPMENT_DEFAULTS = {
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'Leafback <hello@leafback.example>',
   AUTH_SECRET: 'development-secret-that-production-refuses',
+  OPERATOR_NAME: 'Leafback',
+  CONTACT_EMAIL: 'hello@leafback.example',
 };
 
 const S3_SETTINGS = ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be a SHA-256 as 32 bytes with colons');
 
 const settingsSchema = z.object({
   NODE_ENV: z.enum(['production', 'development', 'test']).default('production'),
@@ -26,6 +34,17 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   AUTH_SECRET: z.string().min(MIN_AUTH_SECRET_LENGTH),
+  OPERATOR_NAME: z.string(),
+  CONTACT_EMAIL: z.email(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'must have 10 digits or capitals')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(fingerprintSchema))
+    .optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(10_000).default(1),
   PHOTO_DIRECTORY: z.string().default('data/photos'),

@@ -7,8 +7,8 @@ import type { AppEnv } from './router.ts';
  * Returns the client's IP address. Each trusted proxy appends its peer to X-Forwarded-For, so only
  * the last TRUSTED_PROXY_COUNT entries are outside the client's control.
  */
-export function getClientAddress(c: Context<AppEnv>): string {
-  const proxyCount = c.var.dependencies.config.TRUSTED_PROXY_COUNT;
+export function getClientAddress<Env extends AppEnv>(c: Context<Env>): string {
+  const proxyCount = c.get('dependencies').config.TRUSTED_PROXY_COUNT;
   const forwardedAddresses = c.req.header('X-Forwarded-For')?.split(',') ?? [];
   const forwardedAddress = proxyCount > 0 ? forwardedAddresses.at(-proxyCount) : undefined;
   return forwardedAddress?.trim() ?? getConnInfo(c).remote.address ?? 'unknown';

@@ -79,7 +79,7 @@ export function createTreeNotFoundError(): ApiError {
 }
 
 /** Throws `not_found`, as for an unknown id, unless the user is a member of a live tree. */
-function assertMember(access: TreeAccess): void {
+export function assertMember(access: TreeAccess): void {
   if (access.isTreeDeleted || !canReadTree(access)) throw createTreeNotFoundError();
 }
 

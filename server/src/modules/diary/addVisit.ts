@@ -1,0 +1,114 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { photos, visits } from '../../db/schema/trees.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/errors.ts';
+import { createTreeNotFoundError } from '../permissions/rules.ts';
+import { uploadPhoto } from '../photos/service.ts';
+import { pushChanges } from '../sync/push/pushChanges.ts';
+import type { PhotoChange, VisitChange } from '../sync/recordSchemas.ts';
+import { preparePhoto } from './preparePhoto.ts';
+import { readCaptureTags } from './readCaptureTags.ts';
+import { resolveVisitTime } from './visitTime.ts';
+
+interface NewVisit {
+  treeId: string;
+  file: Buffer;
+  note: string;
+  chosenDay: string | null;
+  browserOffsetMinutes: number;
+}
+
+function hashFile(file: Buffer): string {
+  return createHash('sha256').update(file).digest('hex');
+}
+
+/**
+ * Returns the ids for the new records. An earlier attempt whose upload failed lends its own, so
+ * that a retry completes it. A photo that the user has already added throws `DuplicatePhotoError`.
+ */
+async function reserveIds(
+  { db }: Dependencies,
+  userId: string,
+  treeId: string,
+  hashes: { sourceHash: string; contentHash: string },
+): Promise<{ visitId: string; photoId: string }> {
+  const [match] = await db
+    .select({ photo: photos })
+    .from(photos)
+    .innerJoin(visits, eq(visits.id, photos.visitId))
+    .where(
+      and(
+        eq(visits.treeId, treeId),
+        eq(visits.authorId, userId),
+        eq(photos.sourceHash, hashes.sourceHash),
+        isNull(visits.deletedAt),
+        isNull(photos.deletedAt),
+      ),
+    );
+  if (!match) return { visitId: randomUUID(), photoId: randomUUID() };
+
+  const { id, visitId, remoteKey, contentHash } = match.photo;
+  if (remoteKey === null && contentHash === hashes.contentHash) return { visitId, photoId: id };
+  throw new DuplicatePhotoError();
+}
+
+export class DuplicatePhotoError extends Error {
+  constructor() {
+    super('The user has already added a photo with this sourceHash to the tree.');
+  }
+}
+
+/** Adds a visit as a phone would, through push and upload, so that it syncs to every member. */
+export async function addVisit(
+  dependencies: Dependencies,
+  userId: string,
+  { treeId, file, note, ...timeSources }: NewVisit,
+): Promise<void> {
+  const { jpeg, width, height } = await preparePhoto(file);
+  const { time: captureTime, location } = readCaptureTags(file);
+  const hashes = { sourceHash: hashFile(file), contentHash: hashFile(jpeg) };
+  const { visitId, photoId } = await reserveIds(dependencies, userId, treeId, hashes);
+
+  const now = dependencies.clock.now();
+  const updatedAt = now.toISOString();
+  const deletion = { updatedAt, deletedAt: null };
+  const visit: VisitChange = {
+    entity: 'visit',
+    id: visitId,
+    createdAt: updatedAt,
+    groups: {
+      parent: { updatedAt, treeId },
+      capture: {
+        updatedAt,
+        ...resolveVisitTime({ ...timeSources, captureTime, now }),
+        lat: location?.lat ?? null,
+        lng: location?.lng ?? null,
+        headingDeg: null,
+        pitchDeg: null,
+      },
+      note: { updatedAt, note },
+      deletion,
+    },
+  };
+  const photo: PhotoChange = {
+    entity: 'photo',
+    id: photoId,
+    createdAt: updatedAt,
+    visitId,
+    width,
+    height,
+    ...hashes,
+    sortIndex: 0,
+    groups: { alignment: { updatedAt, alignment: null }, deletion },
+  };
+
+  const { results } = await pushChanges(dependencies, userId, { changes: [visit, photo] });
+  const rejection = results.find(({ status }) => status !== 'ok');
+  if (rejection?.status === 'invalid')
+    throw new ApiError('invalid_request', rejection.message ?? '');
+  if (rejection) throw createTreeNotFoundError();
+  await uploadPhoto(dependencies, userId, photoId, jpeg);
+}

@@ -1,0 +1,62 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+
+import { getMemberTree, listDiaryTrees } from '../../modules/diary/trees.ts';
+import { listDiaryVisits, listVisitCovers } from '../../modules/diary/visits.ts';
+import { readCompareSelection } from '../compare/Compare.tsx';
+import { Timeline, TimelineTitle } from '../components/Timeline.tsx';
+import type { PageEnv } from '../context.ts';
+import { getIdParam } from '../params.ts';
+import { renderPage } from '../renderPage.tsx';
+import { requireViewer } from '../session.ts';
+import { DiaryPage } from './DiaryPage.tsx';
+import { TreePage } from './TreePage.tsx';
+
+const diaryQuerySchema = z.object({
+  sort: z.enum(['lastVisit', 'dueDate', 'name']).catch('lastVisit'),
+  page: z.coerce.number().int().min(1).catch(1),
+});
+
+export const diaryRoutes = new Hono<PageEnv>();
+
+diaryRoutes.get('/diary', async (c) => {
+  const user = await requireViewer(c);
+  const { sort, page } = diaryQuerySchema.parse(c.req.query());
+  const trees = await listDiaryTrees(c.var.dependencies, user.id, sort);
+  return renderPage(
+    c,
+    { title: 'Your trees' },
+    <DiaryPage trees={trees} order={sort} pageNumber={page} />,
+  );
+});
+
+diaryRoutes.get('/diary/trees/:treeId', async (c) => {
+  const { dependencies } = c.var;
+  const user = await requireViewer(c);
+  const tree = await getMemberTree(dependencies, user.id, getIdParam(c, 'treeId'));
+  const cursor = c.req.query('cursor');
+  const page = await listDiaryVisits(dependencies, tree, cursor);
+
+  if (cursor !== undefined) {
+    const path = `/diary/trees/${tree.id}`;
+    return renderPage(
+      c,
+      { title: tree.name },
+      <>
+        <TimelineTitle name={tree.name} path={path} />
+        <Timeline {...page} lat={tree.lat} path={path} isFirstPage={false} canDownloadOriginals />
+      </>,
+    );
+  }
+  return renderPage(
+    c,
+    { title: tree.name },
+    <TreePage
+      tree={tree}
+      page={page}
+      covers={await listVisitCovers(dependencies, tree)}
+      selection={readCompareSelection(c)}
+      hasAddedVisit={c.req.query('added') !== undefined}
+    />,
+  );
+});
