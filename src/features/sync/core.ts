@@ -4,6 +4,6 @@ export { deleteRecordsPermanently } from './services/deleteRecords';
 export { downloadMissingOriginals } from './services/downloadMissingOriginals';
 export { enqueueRequest } from './services/queuedRequests';
 export { waitForSyncStep } from './services/runSyncStep';
-export { refreshDiary, syncDiary, syncDiaryRecords } from './services/syncDiary';
+export { refreshDiary, syncDiary, syncDiaryRecords, syncStatusStore } from './services/syncDiary';
 export { runBackgroundSync } from './services/syncTriggers';
 export { retryUploads } from './services/uploadPhotos';

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '@/shared/components';
+import { sizes, spacing } from '@/shared/constants/theme';
+
+export const PROFILE_PICTURE_SIZE = 40;
+
+export interface ProfileRowProps {
+  picture: ReactNode;
+  name: string;
+  details?: string | null;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A person or a tree in a list, with a control of its own at the end. */
+export function ProfileRow({
+  picture,
+  name,
+  details,
+  trailing,
+  onPress,
+}: ProfileRowProps): ReactElement {
+  const content = (
+    <>
+      {picture}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        {typeof details === 'string' && (
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress === undefined ? (
+        <View style={styles.content}>{content}</View>
+      ) : (
+        <Touchable
+          aria-label={[name, details].filter(Boolean).join(', ')}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});
