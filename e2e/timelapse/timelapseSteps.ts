@@ -62,8 +62,15 @@ export async function readVideo(page: Page, mp4: Buffer, timesSeconds: number[])
       const context = new OffscreenCanvas(width, height).getContext('2d')!;
       const images = [];
       for (const time of times) {
-        element.currentTime = time;
-        await waitForEvent('seeked');
+        // `seeked` can fire while the element still holds the previous frame.
+        await new Promise<void>((resolve) => {
+          const checkFrame: VideoFrameRequestCallback = (_, { mediaTime }) =>
+            Math.abs(mediaTime - time) < 0.05
+              ? resolve()
+              : element.requestVideoFrameCallback(checkFrame);
+          element.requestVideoFrameCallback(checkFrame);
+          element.currentTime = time;
+        });
         context.drawImage(element, 0, 0, width, height);
         images.push({
           width,

@@ -34,7 +34,8 @@ export async function startVideoSession(
         frame.globalAlpha = (index + 1) / (fadeFrameCount + 1);
         frame.drawImage(current.canvas, 0, 0);
       }
-      await writer.addFrame(index === 0 && fadeFrameCount === 0);
+      // One key frame a photo keeps it sharp and the video seekable.
+      await writer.addFrame(index === fadeFrameCount);
     }
     isFirstPhoto = false;
   }
