@@ -8,6 +8,7 @@ export const SIGN_IN_CODE = '123456';
 
 export interface FakeRequest {
   body: unknown;
+  query: Record<string, string | undefined>;
   /** `undefined` without a valid token. */
   account: ApiSchemas['Account'] | undefined;
 }
@@ -86,7 +87,11 @@ export function installFakeApi() {
       if (handleRequest === undefined) {
         throw new FakeApiError(404, 'not_found');
       }
-      const data = await handleRequest({ body, account: accountsByToken.get(token) });
+      const data = await handleRequest({
+        body,
+        query: config.params ?? {},
+        account: accountsByToken.get(token),
+      });
       return { ...response, data: JSON.stringify(data ?? null) };
     } catch (error) {
       if (!(error instanceof FakeApiError)) {
