@@ -12,14 +12,24 @@ const strings = membershipStrings.invite;
 export interface InviteCardProps {
   summary: TreeSummary;
   url: string | null;
+  /** Shows the photo across the card, for a screen that has little else yet. */
+  isLarge: boolean;
 }
 
-export function InviteCard({ summary: { tree, cover }, url }: InviteCardProps): ReactElement {
+export function InviteCard({
+  summary: { tree, cover },
+  url,
+  isLarge,
+}: InviteCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <PhotoImage photo={cover} style={styles.photo} />
-        <View style={styles.labels}>
+      <View style={isLarge ? styles.column : styles.row}>
+        <PhotoImage
+          photo={cover}
+          variant={isLarge ? 'full' : 'thumbnail'}
+          style={isLarge ? styles.largePhoto : styles.photo}
+        />
+        <View style={isLarge ? styles.largeLabels : styles.labels}>
           <Text variant="cardTitle" numberOfLines={2}>
             {tree.name}
           </Text>
@@ -38,4 +48,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: 88, height: 88, borderRadius: radii.control },
   labels: { flex: 1, gap: spacing.xs },
+  column: { gap: spacing.md },
+  largePhoto: { aspectRatio: 1.6, borderRadius: radii.control },
+  largeLabels: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { getTreeSummary, MissingTreeView, type TreeSummary } from '@/features/tr
 import { useDiaryQuery } from '@/lib/diary/hooks';
 import { QueryBoundary, Screen, ScreenHeader } from '@/shared/components';
 
+import { useIsSwitchingAccount } from '../hooks/useIsSwitchingAccount';
 import { listMembers, type Member } from '../services/members';
 
 export interface TreeWithMembers {
@@ -20,15 +21,16 @@ export interface MembersBoundaryProps {
 /** Renders a screen for the route's tree and its members, or the state that prevents it. */
 export function MembersBoundary({ children }: MembersBoundaryProps): ReactNode {
   const { treeId } = useLocalSearchParams<{ treeId: string }>();
+  const isSwitchingAccount = useIsSwitchingAccount();
   // After a guest signs in, the tree is missing until it has moved to the account's diary.
   const { isRunning: isMovingTrees } = useDiaryHandover();
   const query = useDiaryQuery(
-    ['treeWithMembers', treeId],
+    ['treeWithMembers', treeId, isSwitchingAccount],
     async (diary) => {
       const summary = await getTreeSummary(diary, treeId);
       return summary && { summary, members: await listMembers(diary, treeId) };
     },
-    { enabled: !isMovingTrees },
+    { enabled: !isSwitchingAccount && !isMovingTrees },
   );
 
   if (query.data) {

@@ -84,7 +84,11 @@ export function OwnerView({ summary, members }: TreeWithMembers): ReactElement {
     >
       <LargeTitle title={strings.title} />
       <Text color="textSecondary">{strings.message}</Text>
-      <InviteCard summary={summary} url={url} />
+      <InviteCard
+        summary={summary}
+        url={url}
+        isLarge={invites.length === 0 && members.length <= 1}
+      />
       {isConnected && refresh.isError && (
         <Banner
           tone="accent"

@@ -10,6 +10,7 @@ import { membershipStrings } from '@/shared/constants/strings/memberships';
 
 import { InvalidInviteView } from '../components/InvalidInviteView';
 import { JoinForm } from '../components/JoinForm';
+import { useIsSwitchingAccount } from '../hooks/useIsSwitchingAccount';
 import { fetchInvitePreview, isInvalidInviteError } from '../services/join';
 
 const strings = membershipStrings.join;
@@ -19,11 +20,12 @@ export function JoinScreen(): ReactElement {
   const platform = usePlatform();
   const session = useSession();
   const isOffline = useIsOffline();
+  const isSwitchingAccount = useIsSwitchingAccount();
   const viewerId = session.token === null ? null : session.account?.id;
   const preview = useQuery({
     queryKey: ['invitePreview', token, viewerId],
     queryFn: () => fetchInvitePreview(platform, token),
-    enabled: !isOffline,
+    enabled: !isOffline && !isSwitchingAccount,
   });
 
   if (isInvalidInviteError(preview.error)) {
