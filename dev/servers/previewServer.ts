@@ -108,6 +108,10 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
     const resource = resources[url.pathname] ?? findPage(request);
     if (isApiRequest && hasCookie(request, OFFLINE_COOKIE)) {
       request.socket.destroy();
+    } else if (isApiRequest && request.headers['sec-fetch-mode'] === 'navigate') {
+      // The server's pages link to its root, so they need their own origin.
+      const path = url.pathname.slice(API_PATH.length) + url.search;
+      response.writeHead(302, { Location: `http://localhost:${options.serverPort}${path}` }).end();
     } else if (isApiRequest) {
       request.url = request.url?.slice(API_PATH.length);
       apiProxy.web(request, response);

@@ -30,8 +30,7 @@
   --autumn: #d08a36;
 
   --serif: Newsreader, Georgia, serif;
-  /* Only a system without one of the first four downloads Inter. */
-  --sans: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, 'Inter Variable', sans-serif;
+  --sans: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui, sans-serif;
   --radius-photo: 14px;
   --radius-card: 20px;
   --radius-sheet: 28px;

@@ -184,6 +184,9 @@
   font-size: clamp(1.1875rem, 2vw, 1.4375rem);
   line-height: 1.2;
 }
+.tree-card .caption span {
+  white-space: nowrap;
+}
 .tree-card-photo {
   display: grid;
   position: relative;

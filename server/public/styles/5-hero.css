@@ -213,7 +213,13 @@
   stroke: var(--primary);
   stroke-width: 1.5;
 }
-.map-area {
+.map-area text {
+  fill: var(--text);
+  font: 500 28px var(--serif);
+  text-anchor: middle;
+  dominant-baseline: central;
+}
+.map-area circle {
   fill: var(--map-area);
   stroke: var(--primary);
   stroke-width: 2;

@@ -47,11 +47,11 @@
 @media (min-width: 600px) {
   .visit:only-child {
     display: grid;
-    grid-template: auto 1fr / repeat(2, minmax(0, 1fr));
+    grid-template: auto auto 1fr / repeat(2, minmax(0, 1fr));
     gap: 16px 24px;
   }
   .visit:only-child > :is(.visit-photos, .visit-pending) {
-    grid-area: 1 / 1 / 3;
+    grid-area: 1 / 1 / 4;
   }
   .visit:only-child > .prose {
     font: 500 clamp(1.1875rem, 2vw, 1.625rem) / 1.35 var(--serif);
@@ -79,6 +79,12 @@
 .visit-author bdi {
   overflow: hidden;
   text-overflow: ellipsis;
+}
+.visit > .text-link {
+  justify-self: start;
+  min-width: var(--touch-target);
+  margin-block: -12px;
+  font-size: 0.8125rem;
 }
 .season {
   flex: none;

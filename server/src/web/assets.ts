@@ -9,8 +9,8 @@ import { getMimeType } from 'hono/utils/mime';
 import { hashToken } from '../tokens.ts';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
-const SERIF_PACKAGE = '@fontsource/newsreader';
-const FALLBACK_SANS_PACKAGE = '@fontsource-variable/inter';
+const FONT_PACKAGE = '@fontsource/newsreader';
+const FONT_STYLESHEETS = ['500.css', '400-italic.css'];
 const FINGERPRINT_LENGTH = 10;
 
 const require = createRequire(import.meta.url);
@@ -27,14 +27,14 @@ function registerFile(filePath: string): string {
   return registerAsset(path.basename(filePath), readFileSync(filePath));
 }
 
-function registerFont(packageName: string, fileName: string): string {
-  return registerFile(require.resolve(`${packageName}/files/${fileName}`));
+function registerFont(fileName: string): string {
+  return registerFile(require.resolve(`${FONT_PACKAGE}/files/${fileName}`));
 }
 
-function readFontFaces(packageName: string, stylesheetName: string): string {
-  return readFileSync(require.resolve(`${packageName}/${stylesheetName}`), 'utf8').replace(
+function readFontFaces(stylesheetName: string): string {
+  return readFileSync(require.resolve(`${FONT_PACKAGE}/${stylesheetName}`), 'utf8').replace(
     /\.\/files\/([\w.-]+)/g,
-    (_match, fileName: string) => registerFont(packageName, fileName),
+    (_match, fileName: string) => registerFont(fileName),
   );
 }
 
@@ -44,20 +44,15 @@ function buildStylesheet(): Buffer {
   const styles = readdirSync(directory)
     .sort()
     .map((name) => readFileSync(path.join(directory, name), 'utf8'));
-  const fontFaces = [
-    readFontFaces(SERIF_PACKAGE, '500.css'),
-    readFontFaces(SERIF_PACKAGE, '400-italic.css'),
-    readFontFaces(FALLBACK_SANS_PACKAGE, 'wght.css'),
-  ];
-  return Buffer.from([...fontFaces, ...styles].join('\n'));
+  return Buffer.from([...FONT_STYLESHEETS.map(readFontFaces), ...styles].join('\n'));
 }
 
 export const ASSET_URLS = {
   stylesheet: registerAsset('leafback.css', buildStylesheet()),
   script: registerFile(path.join(PUBLIC_DIRECTORY, 'leafback.js')),
   icon: registerFile(path.join(PUBLIC_DIRECTORY, 'icon.png')),
-  fonts: ['newsreader-latin-500-normal.woff2', 'newsreader-latin-400-italic.woff2'].map((name) =>
-    registerFont(SERIF_PACKAGE, name),
+  fonts: ['newsreader-latin-500-normal.woff2', 'newsreader-latin-400-italic.woff2'].map(
+    registerFont,
   ),
 };
 

@@ -8,6 +8,7 @@ import { assetRoutes } from './assets.ts';
 import type { PageEnv } from './context.ts';
 import { accountRoutes } from './diary/accountRoutes.tsx';
 import { addVisitRoutes } from './diary/addVisitRoutes.tsx';
+import { ownVisitRoutes } from './diary/ownVisitRoutes.tsx';
 import { diaryRoutes } from './diary/routes.tsx';
 import { handlePageError } from './errorPages.tsx';
 import { joinRoutes } from './join/routes.tsx';
@@ -52,6 +53,7 @@ webRoutes.route('/', reportRoutes);
 webRoutes.route('/', joinRoutes);
 webRoutes.route('/', diaryRoutes);
 webRoutes.route('/', addVisitRoutes);
+webRoutes.route('/', ownVisitRoutes);
 webRoutes.route('/', accountRoutes);
 webRoutes.route('/', legalRoutes);
 

@@ -4,12 +4,10 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { photos, visits } from '../../db/schema/trees.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../http/errors.ts';
-import { createTreeNotFoundError } from '../permissions/rules.ts';
 import { uploadPhoto } from '../photos/service.ts';
-import { pushChanges } from '../sync/push/pushChanges.ts';
 import type { PhotoChange, VisitChange } from '../sync/recordSchemas.ts';
 import { preparePhoto } from './preparePhoto.ts';
+import { pushOwnChanges } from './pushOwnChanges.ts';
 import { readCaptureTags } from './readCaptureTags.ts';
 import { resolveVisitTime } from './visitTime.ts';
 
@@ -61,7 +59,7 @@ export class DuplicatePhotoError extends Error {
   }
 }
 
-/** Adds a visit as a phone would, through push and upload, so that it syncs to every member. */
+/** Adds a visit with one photo. A file that cannot be used throws before anything is written. */
 export async function addVisit(
   dependencies: Dependencies,
   userId: string,
@@ -105,10 +103,6 @@ export async function addVisit(
     groups: { alignment: { updatedAt, alignment: null }, deletion },
   };
 
-  const { results } = await pushChanges(dependencies, userId, { changes: [visit, photo] });
-  const rejection = results.find(({ status }) => status !== 'ok');
-  if (rejection?.status === 'invalid')
-    throw new ApiError('invalid_request', rejection.message ?? '');
-  if (rejection) throw createTreeNotFoundError();
+  await pushOwnChanges(dependencies, userId, [visit, photo]);
   await uploadPhoto(dependencies, userId, photoId, jpeg);
 }

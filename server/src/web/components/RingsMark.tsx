@@ -2,8 +2,8 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 
 /** One uneven ring of radius 100. Turned a little further each time, its copies never cross. */
 const RING_PATH =
-  'M102 2C100 56 54 97-2 100-58 102-96 54-97-2-98-58-56-103 1-100 55-97 104-54 102 2Z';
-const RING_TURN_DEG = 24;
+  'M104 4C99 56 50 93-4 98-62 103-99 56-95-2-91-54-58-105 0-102 52-99 109-54 104 4Z';
+const RING_TURN_DEG = 18;
 
 /** Leafback's mark: growth rings. The parent's style sets its size and colour. */
 export function RingsMark({ ringCount }: { ringCount: number }): JSX.Element {

@@ -18,8 +18,8 @@ interface TimelineProps {
   path: string;
   isFirstPage: boolean;
   nextCursor: string | null;
-  /** Originals hold the camera's tags, so only members get them. */
-  canDownloadOriginals?: boolean;
+  /** Set in the diary, where a member downloads originals and deletes their own visits. */
+  memberId?: string;
 }
 
 const COVER_BOX = { desktopWidthPx: 320, phoneWidthVw: 90, aspectRatio: 6 / 7 };
@@ -27,12 +27,12 @@ const COVER_BOX = { desktopWidthPx: 320, phoneWidthVw: 90, aspectRatio: 6 / 7 };
 const LARGE_COVER_BOX = { ...COVER_BOX, desktopWidthPx: 490 };
 const EXTRA_PHOTO_BOX = { desktopWidthPx: 160, phoneWidthVw: 30, aspectRatio: 1 };
 
-interface VisitProps extends Pick<TimelineProps, 'lat' | 'canDownloadOriginals'> {
+interface VisitProps extends Pick<TimelineProps, 'lat' | 'path' | 'memberId'> {
   visit: PageVisit;
   coverBox: PhotoBox;
 }
 
-function VisitPhotos({ visit, coverBox, canDownloadOriginals }: VisitProps): JSX.Element {
+function VisitPhotos({ visit, coverBox, memberId }: VisitProps): JSX.Element {
   const day = formatDay(visit.takenAtLocal);
   if (visit.photos.length === 0) {
     return (
@@ -45,7 +45,7 @@ function VisitPhotos({ visit, coverBox, canDownloadOriginals }: VisitProps): JSX
         <a
           href={formatPhotoUrl(photo.id, 'display')}
           data-caption={day}
-          data-original={canDownloadOriginals ? formatPhotoUrl(photo.id, 'original') : undefined}
+          data-original={memberId ? formatPhotoUrl(photo.id, 'original') : undefined}
         >
           <Photo
             photo={photo}
@@ -59,7 +59,7 @@ function VisitPhotos({ visit, coverBox, canDownloadOriginals }: VisitProps): JSX
 }
 
 function Visit(props: VisitProps): JSX.Element {
-  const { visit, lat } = props;
+  const { visit, lat, path, memberId } = props;
   const { id, takenAtLocal, isDateEstimated, note, author } = visit;
   return (
     <li class="visit" id={`visit-${id}`}>
@@ -78,12 +78,21 @@ function Visit(props: VisitProps): JSX.Element {
           {note}
         </p>
       )}
+      {author.id === memberId && (
+        <a
+          class="text-link caption"
+          href={`${path}/visits/${id}/delete`}
+          aria-label={`Delete the visit of ${formatDay(takenAtLocal)}`}
+        >
+          Delete
+        </a>
+      )}
     </li>
   );
 }
 
 /** The script fills and opens it. Without the script, a photo's link opens the file. */
-function PhotoViewer({ hasDownload }: { hasDownload: boolean | undefined }): JSX.Element {
+function PhotoViewer({ hasDownload }: { hasDownload: boolean }): JSX.Element {
   return (
     <dialog class="viewer immersive" aria-label="Photo">
       <form method="dialog" class="viewer-bar">
@@ -110,7 +119,7 @@ function PhotoViewer({ hasDownload }: { hasDownload: boolean | undefined }): JSX
 }
 
 export function Timeline(props: TimelineProps): JSX.Element {
-  const { visits, lat, path, isFirstPage, nextCursor, canDownloadOriginals } = props;
+  const { visits, lat, path, isFirstPage, nextCursor, memberId } = props;
   const visitsByYear = groupBy(visits, ({ takenAtLocal }) => getYear(takenAtLocal));
   return (
     <section class="timeline container" id="visits">
@@ -128,7 +137,8 @@ export function Timeline(props: TimelineProps): JSX.Element {
                 visit={visit}
                 coverBox={yearVisits.length > 2 ? COVER_BOX : LARGE_COVER_BOX}
                 lat={lat}
-                canDownloadOriginals={canDownloadOriginals}
+                path={path}
+                memberId={memberId}
               />
             ))}
           </ol>
@@ -146,7 +156,7 @@ export function Timeline(props: TimelineProps): JSX.Element {
           </a>
         )}
       </div>
-      <PhotoViewer hasDownload={canDownloadOriginals} />
+      <PhotoViewer hasDownload={memberId !== undefined} />
     </section>
   );
 }

@@ -37,7 +37,10 @@ function TreeCard({ tree }: { tree: DiaryTreeSummary }): JSX.Element {
           {isDue && <span class="badge">Due</span>}
         </div>
         <h2>{name}</h2>
-        <p class="caption">{species ? `${species} · ${lastVisit}` : lastVisit}</p>
+        <p class="caption">
+          {species && `${species} · `}
+          <span>{lastVisit}</span>
+        </p>
       </a>
     </li>
   );

@@ -6,16 +6,14 @@ import { z } from 'zod';
 import type { TreeRow } from '../../db/schema/trees.ts';
 import { addVisit, DuplicatePhotoError } from '../../modules/diary/addVisit.ts';
 import { MIN_CAPTURE_YEAR } from '../../modules/diary/readCaptureTags.ts';
-import { getMemberTree } from '../../modules/diary/trees.ts';
 import { MAX_PHOTO_BYTES } from '../../modules/photos/images.ts';
 import { visitGroupsSchema } from '../../modules/sync/groupSchemas.ts';
 import { addMilliseconds, MINUTE_MS } from '../../time.ts';
 import type { PageContext, PageEnv } from '../context.ts';
 import { describeFormError, readForm } from '../forms.ts';
-import { getIdParam } from '../params.ts';
 import { renderPage } from '../renderPage.tsx';
-import { requireViewer } from '../session.ts';
 import { AddVisitPage, PHOTO_TOO_LARGE_MESSAGE, type VisitFormState } from './AddVisitPage.tsx';
+import { requireMember } from './requireMember.ts';
 
 export const ADD_VISIT_PATH = '/diary/trees/:treeId/add-visit';
 
@@ -91,11 +89,6 @@ async function submitVisit(c: PageContext, userId: string, tree: TreeRow): Promi
     return renderForm(c, tree, { ...state, photo: { error: message } }, status);
   }
   return c.redirect(`/diary/trees/${tree.id}?added`, 303);
-}
-
-async function requireMember(c: PageContext): Promise<{ userId: string; tree: TreeRow }> {
-  const { id: userId } = await requireViewer(c);
-  return { userId, tree: await getMemberTree(c.var.dependencies, userId, getIdParam(c, 'treeId')) };
 }
 
 export const addVisitRoutes = new Hono<PageEnv>();

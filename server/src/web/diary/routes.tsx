@@ -1,15 +1,16 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
 
-import { getMemberTree, listDiaryTrees } from '../../modules/diary/trees.ts';
+import { hasOptedOutOfStory } from '../../modules/diary/ownVisits.ts';
+import { listDiaryTrees } from '../../modules/diary/trees.ts';
 import { listDiaryVisits, listVisitCovers } from '../../modules/diary/visits.ts';
 import { readCompareSelection } from '../compare/Compare.tsx';
 import { Timeline, TimelineTitle } from '../components/Timeline.tsx';
 import type { PageEnv } from '../context.ts';
-import { getIdParam } from '../params.ts';
 import { renderPage } from '../renderPage.tsx';
 import { requireViewer } from '../session.ts';
 import { DiaryPage } from './DiaryPage.tsx';
+import { requireMember } from './requireMember.ts';
 import { TreePage } from './TreePage.tsx';
 
 const diaryQuerySchema = z.object({
@@ -32,19 +33,17 @@ diaryRoutes.get('/diary', async (c) => {
 
 diaryRoutes.get('/diary/trees/:treeId', async (c) => {
   const { dependencies } = c.var;
-  const user = await requireViewer(c);
-  const tree = await getMemberTree(dependencies, user.id, getIdParam(c, 'treeId'));
+  const { userId, tree, path } = await requireMember(c);
   const cursor = c.req.query('cursor');
   const page = await listDiaryVisits(dependencies, tree, cursor);
 
   if (cursor !== undefined) {
-    const path = `/diary/trees/${tree.id}`;
     return renderPage(
       c,
       { title: tree.name },
       <>
         <TimelineTitle name={tree.name} path={path} />
-        <Timeline {...page} lat={tree.lat} path={path} isFirstPage={false} canDownloadOriginals />
+        <Timeline {...page} lat={tree.lat} path={path} isFirstPage={false} memberId={userId} />
       </>,
     );
   }
@@ -54,6 +53,9 @@ diaryRoutes.get('/diary/trees/:treeId', async (c) => {
     <TreePage
       tree={tree}
       page={page}
+      path={path}
+      userId={userId}
+      hasOptedOut={await hasOptedOutOfStory(dependencies, userId, tree)}
       covers={await listVisitCovers(dependencies, tree)}
       selection={readCompareSelection(c)}
       hasAddedVisit={c.req.query('added') !== undefined}

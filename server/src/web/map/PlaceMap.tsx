@@ -4,7 +4,7 @@ import type { StoryLocation } from '../../modules/stories/schemas.ts';
 import { drawRegion, MAP_SIZE } from './region.ts';
 
 /** The close-up, in map units. Its grid has one line a kilometre. */
-const INSET = { x: 540, y: 340, radius: 104, unitsPerKm: 40 };
+const INSET = { x: 596, y: 356, radius: 104, unitsPerKm: 46 };
 const INSET_GRID_OFFSETS_KM = [-2, -1, 0, 1, 2];
 const PIN_PATH = 'M0 0C-7-9-20-21-20-35a20 20 0 0 1 40 0C20-21 7-9 0 0Z';
 
@@ -30,12 +30,7 @@ export function PlaceMap({ location }: { location: StoryLocation }): JSX.Element
     radiusMeters === null ? 'Map with the exact spot' : 'Map with an approximate circle';
   return (
     <figure class="map">
-      <svg
-        viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`}
-        preserveAspectRatio="xMidYMid slice"
-        role="img"
-        aria-label={label}
-      >
+      <svg viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`} role="img" aria-label={label}>
         <path class="map-land" d={landPath} />
         <path class="map-grid" d={gridPath} />
         <path class="map-leader" d={`M${x} ${y}L${INSET.x} ${INSET.y}`} />
@@ -49,7 +44,10 @@ export function PlaceMap({ location }: { location: StoryLocation }): JSX.Element
               <circle cy="-35" r="7" />
             </g>
           ) : (
-            <circle class="map-area" r={(radiusMeters / 1000) * INSET.unitsPerKm} />
+            <g class="map-area">
+              <circle r={(radiusMeters / 1000) * INSET.unitsPerKm} />
+              <text>{(2 * radiusMeters) / 1000} km</text>
+            </g>
           )}
         </g>
       </svg>

@@ -10,7 +10,7 @@ import { Memorial } from '../components/Memorial.tsx';
 import { Timeline } from '../components/Timeline.tsx';
 import { formatCount, formatDay, formatPersonName } from '../format.ts';
 import { PlaceMap } from '../map/PlaceMap.tsx';
-import { Toggle } from './Toggle.tsx';
+import { Toggle } from '../components/Toggle.tsx';
 
 interface StoryPageProps {
   story: Story;

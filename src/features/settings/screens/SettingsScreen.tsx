@@ -1,12 +1,17 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bug from 'lucide-react-native/icons/bug';
+import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePlatform } from '@/lib/platform/hooks';
 import type { Preferences } from '@/lib/preferences';
 import { usePreference, useUnits, useUpdatePreferences } from '@/lib/preferences/hooks';
 import {
@@ -47,10 +52,15 @@ export function SettingsScreen({ accountCard, children }: SettingsScreenProps): 
   const isCrashReportingEnabled = usePreference('isCrashReportingEnabled');
   const units = useUnits();
   const { mutate } = useUpdatePreferences();
+  const { apiUrl } = usePlatform();
   const version = Constants.expoConfig?.version;
 
   function savePreferences(patch: Partial<Preferences>): void {
     mutate(patch, { onError: showErrorToast });
+  }
+
+  function openWebPage(path: string): void {
+    openBrowserAsync(apiUrl + path).catch(showErrorToast);
   }
 
   return (
@@ -83,6 +93,11 @@ export function SettingsScreen({ accountCard, children }: SettingsScreenProps): 
           value={units}
           onChange={(value) => savePreferences({ units: value })}
         />
+        <SettingsRow
+          icon={Globe}
+          label={strings.openWebDiary}
+          onPress={() => openWebPage('/diary')}
+        />
       </SettingsGroup>
       {children}
       <SettingsGroup title={strings.about} footnote={version && strings.version(version)}>
@@ -93,6 +108,8 @@ export function SettingsScreen({ accountCard, children }: SettingsScreenProps): 
           value={isCrashReportingEnabled}
           onChange={(value) => savePreferences({ isCrashReportingEnabled: value })}
         />
+        <SettingsRow icon={Lock} label={strings.privacy} onPress={() => openWebPage('/privacy')} />
+        <SettingsRow icon={FileText} label={strings.terms} onPress={() => openWebPage('/terms')} />
         <SettingsRow
           icon={BookOpen}
           label={strings.credits}
