@@ -18,7 +18,15 @@ function toNetworkStatus({ type, isConnected }: NetworkState): NetworkStatus {
 export const network: Network = {
   getStatus: async () => toNetworkStatus(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(toNetworkStatus(state)));
+    let lastStatus: NetworkStatus | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      const status = toNetworkStatus(state);
+      // Android also reports each change of signal strength, which must not count as a reconnect.
+      if (status !== lastStatus) {
+        lastStatus = status;
+        listener(status);
+      }
+    });
     return () => subscription.remove();
   },
 };
