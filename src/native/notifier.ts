@@ -1,10 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 
-import type { Notifier } from '@/lib/platform';
+import type { NotificationPayload, Notifier } from '@/lib/platform';
 import { reminderStrings } from '@/shared/constants/strings/reminders';
 
 const CHANNEL_ID = 'reminders';
+
+/** A stored request on Android, where the trigger's `value` is in epoch milliseconds. */
+const androidRequestSchema = z.object({
+  content: z.object({ title: z.string(), body: z.string(), data: z.object({ path: z.string() }) }),
+  trigger: z.object({ type: z.literal('date'), value: z.number() }),
+});
 
 /** Android shows neither a notification nor the permission prompt until a channel exists. */
 export async function createNotificationChannel(): Promise<void> {
@@ -13,6 +20,41 @@ export async function createNotificationChannel(): Promise<void> {
       name: reminderStrings.channelName,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
+  }
+}
+
+async function scheduleNotification(
+  id: string,
+  fireAt: Date,
+  { title, body, path }: NotificationPayload,
+): Promise<void> {
+  await createNotificationChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { path }, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: fireAt,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+/** Android can deliver an alarm an hour late, and its request stays stored until then. */
+function isAwaitingDelivery(request: Notifications.NotificationRequest): boolean {
+  const { data } = androidRequestSchema.safeParse(request);
+  return data !== undefined && data.trigger.value <= Date.now();
+}
+
+/** A force stop removes the app's alarms on Android, but not the stored requests. */
+async function restoreAlarms(requests: Notifications.NotificationRequest[]): Promise<void> {
+  for (const request of requests) {
+    const { data: storedRequest } = androidRequestSchema.safeParse(request);
+    if (storedRequest !== undefined) {
+      const { title, body, data } = storedRequest.content;
+      const fireAt = new Date(storedRequest.trigger.value);
+      await scheduleNotification(request.identifier, fireAt, { title, body, path: data.path });
+    }
   }
 }
 
@@ -26,26 +68,21 @@ export function createNotifier(): Notifier {
       shouldSetBadge: false,
     }),
   });
+  let areAlarmsRestored = false;
   let lastTappedId: string | null = null;
 
   return {
-    async schedule(id, fireAt, { title, body, path }) {
-      await createNotificationChannel();
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: { path }, sound: true },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
-          channelId: CHANNEL_ID,
-        },
-      });
-    },
+    schedule: scheduleNotification,
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
     async listScheduledIds() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const storedRequests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = storedRequests.filter((request) => !isAwaitingDelivery(request));
+      if (!areAlarmsRestored) {
+        await restoreAlarms(requests);
+        areAlarmsRestored = true;
+      }
       return requests.map((request) => request.identifier);
     },
 
