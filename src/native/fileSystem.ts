@@ -49,9 +49,9 @@ function createFileStore(root: Directory): FileStore {
     },
     readBytes: async (path) => new File(root, path).bytes(),
     async writeBytes(path, bytes) {
-      const file = new File(root, path);
-      createParentDirectory(file);
-      file.write(bytes);
+      // On a full disk, Android's `File.write` stores only a part and reports no error.
+      const writer = openWriter(new File(root, path));
+      await writer.append(bytes).finally(writer.close);
     },
     openWriter: async (path) => openWriter(new File(root, path)),
     async copyFrom(sourceUri, path) {

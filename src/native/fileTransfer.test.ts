@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { File, Paths } from 'expo-file-system';
+import { File, Paths, UploadType } from 'expo-file-system';
 
 import { fileTransfer } from './fileTransfer';
 
@@ -46,4 +46,27 @@ it('leaves no file when the connection drops', async () => {
   await expect(downloadPhoto()).rejects.toThrow('unexpected end of stream');
   expect(destination.exists).toBe(false);
   expect(downloadFileAsync.mock.lastCall[1].exists).toBe(false);
+});
+
+it('uploads the file as the raw body, in a session that fails when offline', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 200, body: '' });
+  const headers = { Authorization: 'Bearer token' };
+
+  await fileTransfer.upload({ url: '/photos', headers, fileUri: destination.uri });
+
+  expect(upload).toHaveBeenLastCalledWith('/photos', {
+    httpMethod: 'POST',
+    uploadType: UploadType.BINARY_CONTENT,
+    sessionType: 'foreground',
+    headers,
+  });
+});
+
+it('returns a refused upload as a response', async () => {
+  const response = { status: 413, body: '{"code":"too_large"}' };
+  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ ...response, headers: {} });
+
+  expect(
+    await fileTransfer.upload({ url: '/photos', headers: {}, fileUri: destination.uri }),
+  ).toEqual(response);
 });

@@ -46,6 +46,34 @@ export class Directory extends Entry {
   }
 }
 
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+export const UploadType = { BINARY_CONTENT: 0 };
+
+/** Like the native handle, it needs an existing file and does not truncate it. */
+class FileHandle {
+  offset = 0;
+  private descriptor: number;
+
+  constructor(uri: string, mode: string) {
+    this.descriptor = fs.openSync(uri, mode === FileMode.ReadOnly ? 'r' : 'r+');
+  }
+  get size() {
+    return fs.fstatSync(this.descriptor).size;
+  }
+  readBytes(length: number) {
+    const bytes = new Uint8Array(length);
+    const byteCount = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
+    this.offset += byteCount;
+    return bytes.slice(0, byteCount);
+  }
+  writeBytes(bytes: Uint8Array) {
+    this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+  }
+  close() {
+    fs.closeSync(this.descriptor);
+  }
+}
+
 export class File extends Entry {
   static downloadFileAsync = jest.fn();
 
@@ -57,6 +85,18 @@ export class File extends Entry {
   }
   get parentDirectory() {
     return new Directory(path.dirname(this.uri));
+  }
+  create({ intermediates = false, overwrite = false }) {
+    if (intermediates) {
+      this.parentDirectory.create({ intermediates });
+    }
+    fs.writeFileSync(this.uri, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  open(mode: string) {
+    return new FileHandle(this.uri, mode);
+  }
+  async upload() {
+    throw new Error('File.upload has no stubbed response');
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.uri));
