@@ -40,6 +40,12 @@ export const fakePhotoLibrary: PhotoLibrary = {
       await addLibraryItem(file);
     }
   },
+  subscribe: (listener) =>
+    deviceStore.subscribe((device, previous) => {
+      if (device.libraryItems !== previous.libraryItems) {
+        listener();
+      }
+    }),
   async pickPhotos(selectionLimit) {
     const files = await chooseFiles('image/*', selectionLimit > 1);
     return Promise.all(files.slice(0, selectionLimit).map(copyChosenFile));

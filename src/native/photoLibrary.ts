@@ -3,7 +3,14 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { Asset, AssetField, MediaType, presentPermissionsPicker, Query } from 'expo-media-library';
+import {
+  addListener,
+  Asset,
+  AssetField,
+  MediaType,
+  presentPermissionsPicker,
+  Query,
+} from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type { PhotoLibrary } from '@/lib/platform';
@@ -32,6 +39,11 @@ export const photoLibrary: PhotoLibrary = {
   getOriginalUri: (assetId) => new Asset(assetId).getUri(),
 
   changeLimitedSelection: () => presentPermissionsPicker(['photo']),
+
+  subscribe(listener) {
+    const subscription = addListener(listener);
+    return () => subscription.remove();
+  },
 
   async pickPhotos(selectionLimit) {
     const result = await launchImageLibraryAsync({

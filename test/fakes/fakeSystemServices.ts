@@ -61,20 +61,33 @@ export function createFakePhotoLibrary(directory: string) {
   const assets: LibraryAsset[] = [];
   const savedPaths: string[] = [];
   const pickerResult: PickedPhoto[] = [];
+  const pickedCopyPaths: string[] = [];
+  const listeners = new Set<() => void>();
   return {
     savedPaths,
     pickerResult,
+    pickedCopyPaths,
     addAsset(filePath: string, fileTimeMs = Date.parse('2026-06-01T12:00:00Z')): LibraryAsset {
       const uri = pathToFileURL(filePath).href;
       const asset = { id: uri, fileName: path.basename(filePath), previewUri: uri, fileTimeMs };
       assets.push(asset);
       assets.sort((first, second) => second.fileTimeMs - first.fileTimeMs);
+      listeners.forEach((listener) => listener());
       return asset;
     },
     listAssets: async (offset: number, limit: number) => assets.slice(offset, offset + limit),
     getOriginalUri: async (assetId: string) => assetId,
     changeLimitedSelection: async () => {},
-    pickPhotos: async () => pickerResult,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    pickPhotos: async () =>
+      pickerResult.map((photo) => {
+        const copyPath = keepCopy(photo.uri, `${directory}-picker`, pickedCopyPaths.length);
+        pickedCopyPaths.push(copyPath);
+        return { ...photo, uri: pathToFileURL(copyPath).href };
+      }),
     async saveToGallery(fileUri: string) {
       savedPaths.push(keepCopy(fileUri, directory, savedPaths.length));
     },

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export interface LibraryAsset {
   id: string;
   fileName: string;
@@ -19,9 +21,11 @@ export interface PhotoLibrary {
   listAssets(offset: number, limit: number): Promise<LibraryAsset[]>;
   /** Returns a readable URI of the unmodified file, and downloads it from the cloud if needed. */
   getOriginalUri(assetId: string): Promise<string>;
-  /** Lets the user change which photos a `limited` permission covers. */
+  /** Lets the user change a `limited` selection. On iOS it resolves as soon as the picker opens. */
   changeLimitedSelection(): Promise<void>;
-  /** Opens the system picker, which needs no permission. Returns `[]` on cancel. */
+  /** Calls `listener` when the photos that the app can read change. */
+  subscribe(listener: () => void): Unsubscribe;
+  /** Opens the system picker, which needs no permission. Returns temporary copies, or `[]`. */
   pickPhotos(selectionLimit: number): Promise<PickedPhoto[]>;
   /** Copies a photo or video into the gallery, byte for byte. */
   saveToGallery(fileUri: string): Promise<void>;

@@ -52,7 +52,10 @@ export async function pickAvatar(diary: Diary): Promise<void> {
   if (photo === undefined) {
     return;
   }
-  const body = (await renderAvatar(diary, photo.uri)).slice().buffer;
+  const jpeg = await renderAvatar(diary, photo.uri).finally(() =>
+    diary.platform.fileSystem.deleteTemporaryFile(photo.uri),
+  );
+  const body = jpeg.slice().buffer;
   await storeAccount(diary, async (api) => {
     const request = { method: 'put', url: '/me/avatar', body, contentType: 'image/jpeg' } as const;
     return (await api.send(request)) as ApiSchemas['Account'];

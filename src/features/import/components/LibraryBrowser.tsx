@@ -47,7 +47,7 @@ export function LibraryBrowser({
   onOpenSystemPicker,
 }: LibraryBrowserProps): ReactElement {
   const { photoLibrary } = usePlatform();
-  const query = useLibraryPhotos();
+  const query = useLibraryPhotos(isLimited);
 
   function handleToggle(photos: ImportSource[]): void {
     const nextSelection = togglePhotos(selection, photos);

@@ -12,6 +12,7 @@ import { scanPhotos } from '../services/scanPhotos';
 import type { ExistingTree, ImportGroup, ImportSource, SkippedPhotos, TaskOptions } from '../types';
 import { listIncludedPhotos } from '../utils/editGroups';
 import { createGroup, groupPhotosByPlace } from '../utils/groupPhotosByPlace';
+import { usePickedFileCleanup } from './usePickedFileCleanup';
 
 /** A draft is saved all at once, so a larger group takes the review, which commits as it goes. */
 const MAX_DRAFT_PHOTOS = 100;
@@ -56,6 +57,7 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   const diary = useDiary();
   const [step, setStep] = useState<ImportStep>({ name: 'library' });
   const controllerRef = useRef<AbortController | null>(null);
+  const setCurrentSources = usePickedFileCleanup();
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -117,6 +119,7 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   }
 
   async function readSources(sources: ImportSource[]): Promise<void> {
+    setCurrentSources(sources);
     const scan = await scanPhotos(diary, sources, beginTask('reading', sources));
     if (scan === null) {
       return;

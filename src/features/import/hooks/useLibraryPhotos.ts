@@ -9,7 +9,7 @@ import { type LibraryPhoto, toLibraryPhoto } from '../utils/buildLibraryRows';
 const PAGE_SIZE = 1_000;
 
 /** Shows the first page at once, and lists the rest behind it so that any year can be reached. */
-export function useLibraryPhotos(): UseInfiniteQueryResult<LibraryPhoto[]> {
+export function useLibraryPhotos(isLimited: boolean): UseInfiniteQueryResult<LibraryPhoto[]> {
   const { photoLibrary } = usePlatform();
   const query = useInfiniteQuery({
     queryKey: ['photoLibrary'],
@@ -40,6 +40,12 @@ export function useLibraryPhotos(): UseInfiniteQueryResult<LibraryPhoto[]> {
     });
     return () => subscription.remove();
   }, [refetch]);
+
+  // A whole library changes often, and is too large to list again each time.
+  useEffect(
+    () => (isLimited ? photoLibrary.subscribe(() => void refetch()) : undefined),
+    [isLimited, photoLibrary, refetch],
+  );
 
   return query;
 }

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import fs from 'node:fs';
+
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { listVisitCovers } from '@/features/visits';
 import { createTestDiary, createTestTree, type TestDiary } from '@test/factories';
@@ -120,16 +122,39 @@ it('names a file that cannot be added', async () => {
   expect(screen.getByText('This file is empty.')).toBeOnTheScreen();
 });
 
-it('offers the system picker when library access is denied', async () => {
+async function importThroughSystemPicker() {
   const { platform } = await createTestDiary();
   platform.permissions.statuses.photoLibrary = 'denied';
   const uri = toFileUri(getFixturePath('zero-coordinates.jpg'));
   platform.photoLibrary.pickerResult.push({ uri, fileName: 'picked.jpg', fileTimeMs: null });
   await renderApp(platform, '/import');
-
   await press('Pick photos instead');
+  return platform.photoLibrary;
+}
+
+it('offers the system picker when library access is denied', async () => {
+  await importThroughSystemPicker();
 
   expect(await screen.findByRole('button', { name: 'Save tree' })).toBeOnTheScreen();
+});
+
+it('deletes the copies of the system picker after the import', async () => {
+  const { pickedCopyPaths } = await importThroughSystemPicker();
+
+  await screen.findByRole('button', { name: 'Save tree' });
+
+  await waitFor(() => expect(pickedCopyPaths.map(fs.existsSync)).toEqual([false]));
+});
+
+it('shows a limited selection that changes after the picker call has resolved', async () => {
+  const { platform } = await createTestDiary();
+  platform.permissions.statuses.photoLibrary = 'limited';
+  await renderApp(platform, '/import');
+  await screen.findByText('No photos here yet');
+
+  act(() => void platform.photoLibrary.addAsset(getFixturePath('no-offset.jpg')));
+
+  expect(await screen.findByRole('checkbox', { name: /no-offset/ })).toBeOnTheScreen();
 });
 
 it('shows the photos that are added to a limited selection', async () => {
