@@ -3,10 +3,14 @@ import { useStore } from 'zustand';
 
 import type { HiddenPageProps, Platform } from '@/lib/platform';
 
-import page from './page.generated.json';
 import { createWorkerClient } from './workerClient';
 import { createWorkerPhotoAligner } from './workerPhotoAligner';
 import { createWorkerVideoEncoder } from './workerVideoEncoder';
+
+function loadPageHtml(): string {
+  // A require call, unlike an import, keeps the file out of the app's startup.
+  return (require('./page.generated.json') as { html: string }).html;
+}
 
 /** Returns the platform members that run in the media worker, which `HiddenPage` hosts. */
 export function createMediaWorker(
@@ -22,7 +26,7 @@ export function createMediaWorker(
     return (
       <HiddenPage
         key={connection.id}
-        html={page.html}
+        html={loadPageHtml()}
         onConnect={connection.connect}
         onMessage={connection.receive}
         onTerminate={() => connection.terminate('its process ended')}
