@@ -17,6 +17,9 @@ const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Visits are grouped by Gregorian month and year, whatever the locale's own calendar is. */
+const COMMON_OPTIONS = { calendar: 'gregory', timeZone: 'UTC' };
+
 export type DateStyle = keyof typeof FORMAT_OPTIONS;
 
 /** Constructing a formatter costs far more than using one. */
@@ -25,7 +28,7 @@ const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
 function getFormatter(style: DateStyle): Intl.DateTimeFormat {
   const formatter =
     formatters.get(style) ??
-    new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[style], ...COMMON_OPTIONS });
   formatters.set(style, formatter);
   return formatter;
 }
