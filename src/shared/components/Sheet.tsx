@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../constants/theme';
 import { ThemeContext, useTheme } from '../hooks/useTheme';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -20,6 +20,8 @@ export interface SheetProps {
   title?: string;
   /** A swipe cannot be refused, so turn it off where `onClose` asks before it discards text. */
   canSwipeToClose?: boolean;
+  /** Turn it off where the sheet is about something that shows behind it. */
+  isScreenDimmed?: boolean;
   /** Rendered at the root of the app: it has the app's contexts, but not those of the screen. */
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function Sheet({
   onClose,
   title,
   canSwipeToClose = true,
+  isScreenDimmed = true,
   children,
 }: SheetProps): ReactElement {
   const theme = useTheme();
@@ -67,9 +70,9 @@ export function Sheet({
   // The library mounts a new backdrop whenever this function changes.
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <SheetBackdrop {...props} onPress={() => onCloseRef.current()} />
+      <SheetBackdrop {...props} isTinted={isScreenDimmed} onPress={() => onCloseRef.current()} />
     ),
-    [],
+    [isScreenDimmed],
   );
 
   function handleDismiss(): void {
@@ -90,6 +93,7 @@ export function Sheet({
       enablePanDownToClose={canSwipeToClose}
       enableContentPanningGesture={canSwipeToClose}
       onDismiss={handleDismiss}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={[styles.background, { backgroundColor: theme.colors.background }]}

@@ -1,5 +1,5 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -9,17 +9,32 @@ import { useTheme } from '../hooks/useTheme';
 
 // The library's own parts announce themselves as sliders, and its backdrop closes without asking.
 
+/** VoiceOver skips only the siblings of a modal view, and this one is a sibling of the screens. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 export interface SheetBackdropProps extends BottomSheetBackdropProps {
+  isTinted: boolean;
   onPress: () => void;
 }
 
-export function SheetBackdrop({ animatedIndex, style, onPress }: SheetBackdropProps): ReactElement {
+export function SheetBackdrop({
+  animatedIndex,
+  style,
+  isTinted,
+  onPress,
+}: SheetBackdropProps): ReactElement {
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
   }));
   return (
-    <Animated.View style={[style, { backgroundColor: colors.backdrop }, fadeStyle]}>
+    <Animated.View style={[style, isTinted && { backgroundColor: colors.backdrop }, fadeStyle]}>
       <Pressable
         role="button"
         aria-label={commonStrings.dismiss}
@@ -44,6 +59,7 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { pointerEvents: 'none' },
   handle: { alignItems: 'center', padding: spacing.md },
   grip: { width: 36, height: 4, borderRadius: radii.pill },

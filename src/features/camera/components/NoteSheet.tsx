@@ -84,6 +84,7 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
         isOpen={isFocused}
         title={isRecovered ? strings.recoveredTitle : strings.title}
         canSwipeToClose={false}
+        isScreenDimmed={false}
         onClose={() => setQuestion('leave')}
       >
         {isRecovered && <Text color="textSecondary">{strings.recoveredMessage(draftDate)}</Text>}
