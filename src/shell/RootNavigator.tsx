@@ -24,7 +24,8 @@ export function RootNavigator(): ReactElement {
   }
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* From iOS 26 a swipe anywhere goes back, which would take drags from wipes and maps. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <DiaryTasks key={userId} />
     </>
   );

@@ -50,7 +50,13 @@ export function PickerRow<Value>({
     return (
       <>
         <SettingsRow {...row} onPress={() => setIsSheetOpen(true)} />
-        <Sheet title={label} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        {/* The sheet's swipe would take the drag that turns the wheel. */}
+        <Sheet
+          title={label}
+          canSwipeToClose={false}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        >
           {picker}
           <Button label={commonStrings.done} onPress={() => setIsSheetOpen(false)} />
         </Sheet>
