@@ -39,7 +39,7 @@ export function Banner({
       <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={content} size={18} />
       <Text
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color={content}
         style={styles.message}

@@ -33,7 +33,9 @@ export function Slider({
         {label}
       </Text>
       <NativeSlider
-        aria-label={label}
+        // The native slider does not translate `aria-` props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
         aria-valuenow={value}
         aria-valuetext={valueLabel}
         value={value}

@@ -19,7 +19,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
       {...props}
       trailing={
         <Switch
-          aria-label={props.label}
+          // `Switch` does not translate `aria-label` on a phone.
+          accessibilityLabel={props.label}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

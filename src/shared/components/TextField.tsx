@@ -77,7 +77,7 @@ export function TextField({
       {message !== undefined && (
         <Text
           role={error === undefined ? undefined : 'alert'}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={error === undefined ? 'textSecondary' : 'danger'}
         >

@@ -24,7 +24,11 @@ export function AlignmentStatus({
   return (
     <View style={styles.status}>
       {isLinedUp && <Icon icon={Check} color="success" size={16} />}
-      <Text aria-live="polite" variant="caption" color={isLinedUp ? 'success' : 'textSecondary'}>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        color={isLinedUp ? 'success' : 'textSecondary'}
+      >
         {isLinedUp ? strings.linedUp : unalignedLabel}
       </Text>
     </View>

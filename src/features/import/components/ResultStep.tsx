@@ -74,7 +74,7 @@ export function ResultStep({ outcome, targetTreeId, onChooseMore }: ResultStepPr
     >
       <View style={styles.summary}>
         <RingsMark icon={addedCount > 0 ? Check : Images} />
-        <Text role="heading" aria-live="polite" variant="display" align="center">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="display" align="center">
           {draftId === null ? strings.title(addedCount) : strings.readyTitle(addedCount)}
         </Text>
         <Text color="textSecondary" align="center">

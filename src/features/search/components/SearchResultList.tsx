@@ -56,7 +56,7 @@ export function SearchResultList({
         return (
           <Text
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="overline"
             color="textSecondary"
             style={styles.heading}

@@ -51,7 +51,7 @@ export function PhotoGallery({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={accessibilityLabel}
       aria-valuemin={1}
       aria-valuemax={photos.length}
