@@ -12,7 +12,7 @@ export function getDatabaseName(databaseUrl: string): string {
 }
 
 /** Runs one statement on its own connection to `databaseUrl`. */
-export async function runStatement<Row extends pg.QueryResultRow>(
+async function runStatement<Row extends pg.QueryResultRow>(
   databaseUrl: string,
   statement: string,
   values: unknown[] = [],

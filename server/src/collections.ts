@@ -1,7 +1,3 @@
-export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
 export function groupBy<Item>(
   items: Iterable<Item>,
   getKey: (item: Item) => string,

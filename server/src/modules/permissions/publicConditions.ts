@@ -27,11 +27,10 @@ export function isBlocked(viewerId: string | null, userId: PgColumn): SQL<boolea
 
 /** Holds when the user has opted out of the public output of the row of `trees`. */
 export function hasOptedOut(userId: PgColumn): SQL<boolean> {
-  return sql`EXISTS (
-    SELECT FROM ${memberships}
-    WHERE ${memberships.treeId} = ${trees.id} AND ${memberships.userId} = ${userId}
-      AND ${memberships.isHiddenFromPublic}
-  )`;
+  return sql`(${userId} IN (
+    SELECT ${memberships.userId} FROM ${memberships}
+    WHERE ${memberships.treeId} = ${trees.id} AND ${memberships.isHiddenFromPublic}
+  ))`;
 }
 
 export function isVisibleTree(viewerId: string | null): SQL<boolean> {
@@ -47,11 +46,14 @@ export const isLivePhoto: SQL<boolean> = sql`(${photos.remoteKey} IS NOT NULL AN
 
 /** A visit appears once one of its photos is uploaded. This does not include `isVisibleTree`. */
 export function isVisibleInStory(viewerId: string | null): SQL<boolean> {
-  return sql`(
+  // coalesce keeps this one filter; as joins, its subqueries take PostgreSQL longer to plan than to
+  // run. The photo test is no EXISTS, which PostgreSQL may answer by hashing the whole table.
+  return sql`coalesce(
     ${visits.deletedAt} IS NULL AND NOT ${hasOptedOut(visits.authorId)}
     AND NOT ${isTakenDown('visit', visits.id)} AND NOT ${isTakenDown('person', visits.authorId)}
     AND NOT ${isBlocked(viewerId, visits.authorId)}
-    AND EXISTS (SELECT FROM ${photos} WHERE ${photos.visitId} = ${visits.id} AND ${isLivePhoto})
+    AND (SELECT true FROM ${photos} WHERE ${photos.visitId} = ${visits.id} AND ${isLivePhoto} LIMIT 1),
+    false
   )`;
 }
 

@@ -27,7 +27,7 @@ export function matchViewer(column: PgColumn, viewerId: string | null): SQL {
 }
 
 /** Matches nothing when the `id` of a link is no UUID. */
-export function matchLinkId(column: PgColumn, id: string): SQL {
+function matchLinkId(column: PgColumn, id: string): SQL {
   return idSchema.safeParse(id).success ? eq(column, id) : sql`false`;
 }
 

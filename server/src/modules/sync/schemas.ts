@@ -70,5 +70,4 @@ export type PushStatus = z.infer<typeof pushStatusSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type RemovalReason = z.infer<typeof removalReasonSchema>;
-export type Removal = z.infer<typeof removalSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
