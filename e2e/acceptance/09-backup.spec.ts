@@ -1,10 +1,11 @@
 import { expect, SAMPLE_TREES, test } from '../harness';
 import { addVisit } from '../harness/addVisit';
+import { expectLoadedPhoto, signInOnWeb } from '../harness/webSteps';
 
 const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 1) };
 
-test('visits added in airplane mode are backed up within a minute of going online', async ({
+test('visits added in airplane mode reach the web diary within a minute of going online', async ({
   openPhone,
 }) => {
   const phone = await openPhone({
@@ -23,10 +24,16 @@ test('visits added in airplane mode are backed up within a minute of going onlin
   await phone.setState({ network: 'wifi' });
 
   await expect(page.getByText('Backed up', { exact: true })).toHaveCount(3, { timeout: 60_000 });
-  const secondPhone = await openPhone();
-  await secondPhone.signIn('Jo Whitlock', email);
-  await secondPhone.syncNow();
-  await secondPhone.openTree(TREE.name);
-  await expect(secondPhone.page.getByText('First offline visit')).toBeAttached();
-  await expect(secondPhone.page.getByText('Second offline visit')).toBeAttached();
+
+  await phone.navigate('/settings');
+  const popup = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Open web diary' }).click();
+  const webPage = await popup;
+  await signInOnWeb(webPage, phone, email);
+  await webPage.getByRole('link', { name: TREE.name }).click();
+
+  await expect(webPage.getByText('First offline visit')).toBeVisible();
+  await expect(webPage.getByText('Second offline visit')).toBeVisible();
+  await expect(webPage.getByRole('img', { name: /^Photo of/ })).toHaveCount(3);
+  await expectLoadedPhoto(webPage, /^Photo of/);
 });
