@@ -10,6 +10,8 @@ import { readPhotoHeader } from '../utils/readPhotoMetadata';
 
 export interface PhotoContent {
   bytes: Uint8Array;
+  /** 0 if the header does not state the size. */
+  pixelCount: number;
   sourceHash: string;
   /** Equals the id of a diary photo if this file is an export of it. */
   taggedPhotoId: string | null;
@@ -65,6 +67,7 @@ export async function readPhotoSource(
   }
   return {
     bytes,
+    pixelCount: header.pixelCount,
     sourceHash: await platform.crypto.computeSha256(bytes),
     taggedPhotoId: header.photoId,
     capture: buildCapture(header, new Date(fileTimeMs ?? platform.clock.getNow())),

@@ -133,22 +133,30 @@ it('leaves no temporary file', async () => {
   expect(await diary.platform.fileSystem.cacheStore.listFiles('rendered')).toEqual([]);
 });
 
-it('decodes at most three photos at once', async () => {
+/** Stores the file ten times at once. Each decode reads a small fixture in its place. */
+async function getPeakDecodeCount(filePath: string) {
   const diary = await createTestDiary();
   const { renderJpeg } = diary.platform.imageProcessor;
+  const fixtureUri = toFileUri(getFixturePath('tagged.png'));
   let activeCount = 0;
   let peakCount = 0;
-  diary.platform.imageProcessor.renderJpeg = (uri, options) => {
+  diary.platform.imageProcessor.renderJpeg = (_, options) => {
     activeCount += 1;
     peakCount = Math.max(peakCount, activeCount);
-    return renderJpeg(uri, options).finally(() => (activeCount -= 1));
+    return renderJpeg(fixtureUri, options).finally(() => (activeCount -= 1));
   };
+  await Promise.all(Array.from({ length: 10 }, () => storeFile(diary, filePath)));
+  return peakCount;
+}
 
-  await Promise.all(
-    Array.from({ length: 10 }, () => storeFile(diary, getFixturePath('tagged.png'))),
-  );
+it('decodes at most three photos at once', async () => {
+  expect(await getPeakDecodeCount(getFixturePath('tagged.png'))).toBe(3);
+});
 
-  expect(peakCount).toBe(3);
+it('decodes 64-megapixel photos one at a time', async () => {
+  const filePath = writeTemporaryFile('large.jpg', buildJpegWithStatedSize(8_000));
+
+  expect(await getPeakDecodeCount(filePath)).toBe(1);
 });
 
 it('finds a photo after the document directory has moved', async () => {

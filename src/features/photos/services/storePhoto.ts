@@ -17,14 +17,14 @@ const WORKING_SPACE_MARGIN_BYTES = 1_000_000;
 async function storeOriginal(
   diary: Diary,
   sourceUri: string,
-  { bytes, sourceHash }: PhotoContent,
+  { bytes, sourceHash, pixelCount }: PhotoContent,
   localPath: string,
 ): Promise<string> {
   if (isJpeg(bytes)) {
     await diary.files.writeBytes(localPath, bytes);
     return sourceHash;
   }
-  await storeRenderedJpeg(diary, sourceUri, localPath, CONVERSION_OPTIONS);
+  await storeRenderedJpeg(diary, { uri: sourceUri, pixelCount }, localPath, CONVERSION_OPTIONS);
   return diary.platform.crypto.computeSha256(await diary.files.readBytes(localPath));
 }
 
@@ -45,7 +45,7 @@ export async function storePhoto(diary: Diary, source: PhotoSource): Promise<Cap
   const paths = reservePhotoPaths(diary, id);
   try {
     const contentHash = await storeOriginal(diary, source.uri, content, paths.localPath);
-    const { width, height } = await storeThumbnail(diary, paths);
+    const { width, height } = await storeThumbnail(diary, paths, content.pixelCount);
     return { file: { id, width, height, contentHash, sourceHash, ...paths }, capture };
   } catch (cause) {
     await deletePhotoFiles(diary, paths);
