@@ -28,7 +28,10 @@ export function PagingFooter({ query, endMessage }: PagingFooterProps): ReactEle
   return (
     <View style={styles.footer}>
       {query.isFetchingNextPage && (
-        <ActivityIndicator aria-label={commonStrings.loading} color={colors.textSecondary} />
+        <ActivityIndicator
+          accessibilityLabel={commonStrings.loading}
+          color={colors.textSecondary}
+        />
       )}
       {query.isFetchNextPageError && !query.isFetching && (
         <Banner

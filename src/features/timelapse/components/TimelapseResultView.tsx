@@ -64,7 +64,7 @@ export function TimelapseResultView({
         {/* Android's default surface ignores rounded corners. */}
         <VideoView
           player={player}
-          aria-label={strings.video}
+          accessibilityLabel={strings.video}
           surfaceType="textureView"
           style={size}
         />
