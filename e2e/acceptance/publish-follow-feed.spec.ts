@@ -1,4 +1,5 @@
 import { expect, SAMPLE_TREES, test } from '../harness';
+import { addVisit } from '../harness/addVisit';
 
 const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 1) };
@@ -36,11 +37,8 @@ test('a followed story reaches the feed, and leaves it when it turns private', a
   });
 
   await test.step("the owner's next visit arrives in the feed", async () => {
-    await owner.openTree(TREE.name, '/revisit');
-    await owner.page.getByRole('button', { name: 'Take photo' }).click();
-    await owner.page.getByLabel('Note (optional)').fill('Buds again');
-    await owner.page.getByRole('button', { name: 'Save visit' }).click();
-    await expect(owner.page.getByRole('button', { name: 'Take photo' })).toBeHidden();
+    await owner.page.getByRole('button', { name: 'Back', exact: true }).click();
+    await addVisit(owner, 'Buds again');
     await owner.syncNow();
     await follower.page.getByRole('tab', { name: 'Trees' }).click();
     await feedTab.click();

@@ -9,6 +9,7 @@ import { Icon } from '@/shared/components';
 import { durationsMs } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
+import { useFailedUris } from '../hooks/useFailedUris';
 import { getPhotoUris, type PhotoReference } from '../utils/photoUris';
 
 export interface PhotoImageProps {
@@ -39,7 +40,10 @@ export function PhotoImage({
   const { thumbnailUri, fullUri, isRemote } = getPhotoUris(useDiary(), photo);
   const { colors } = useTheme();
   const isReducedMotion = useReducedMotion();
-  const uri = variant === 'full' ? (fullUri ?? thumbnailUri) : (thumbnailUri ?? fullUri);
+  const { failedUris, addFailedUri } = useFailedUris();
+  const preferredUris = variant === 'full' ? [fullUri, thumbnailUri] : [thumbnailUri, fullUri];
+  const uri =
+    preferredUris.find((candidate) => candidate && !failedUris.includes(candidate)) ?? null;
   const hasPreview = thumbnailUri !== null && uri !== thumbnailUri;
   const localCachePolicy = variant === 'full' ? 'none' : 'memory';
 
@@ -67,7 +71,7 @@ export function PhotoImage({
           transition={isAnimated && !isReducedMotion ? durationsMs.short : 0}
           loading={isAnimated ? 'lazy' : 'eager'}
           onDisplay={onLoadEnd}
-          onError={onLoadEnd}
+          onError={isRemote ? () => addFailedUri(uri) : onLoadEnd}
           alt=""
           style={StyleSheet.absoluteFill}
         />

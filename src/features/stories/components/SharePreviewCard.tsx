@@ -23,7 +23,7 @@ export interface SharePreviewCardProps {
 
 /** The story in brief, as strangers and followers get it. */
 export function SharePreviewCard({ preview, isExact }: SharePreviewCardProps): ReactElement {
-  const { tree, cover, authors, hiddenVisitCount } = preview;
+  const { tree, cover, authors, hiddenVisitCount, isPending } = preview;
   const { userId } = useDiary();
   const ownName = useSession().account?.displayName ?? commonStrings.you.toLowerCase();
   const location = getPreviewLocation(tree, isExact);
@@ -36,7 +36,7 @@ export function SharePreviewCard({ preview, isExact }: SharePreviewCardProps): R
   return (
     <View style={styles.section}>
       <Text role="heading" variant="overline" color="textSecondary">
-        {strings.previewTitle[tree.privacy]}
+        {tree.privacy === 'public' && !isPending ? strings.liveTitle : strings.previewTitle}
       </Text>
       <Card style={styles.card}>
         <View style={styles.pictures}>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   card: { padding: 0, overflow: 'hidden' },
   pictures: { flexDirection: 'row', gap: 3 },
-  picture: { flex: 1, height: 144, borderRadius: 0 },
+  picture: { flex: 1, height: 132, borderRadius: 0 },
   text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

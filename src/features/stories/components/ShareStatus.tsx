@@ -20,14 +20,11 @@ export interface ShareStatusProps {
 
 /** Says what of the preview the server does not have yet. */
 export function ShareStatus({ preview }: ShareStatusProps): ReactElement | null {
-  const { account, token } = useSession();
+  const { token } = useSession();
   const isOffline = useIsOffline();
   const hasSyncProblem = useStore(syncStatusStore, ({ problem }) => problem !== null);
   const { tree, isPending, waitingPhotoCount } = preview;
 
-  if (account === null) {
-    return <Banner message={strings.guestNotice} />;
-  }
   if (isPending && (isOffline || hasSyncProblem || token === null)) {
     const signInAction = { label: strings.signInAgain, onPress: () => router.push('/sign-in') };
     return (

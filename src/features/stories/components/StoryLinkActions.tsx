@@ -1,14 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import type { Tree } from '@/lib/db';
-import { usePlatform } from '@/lib/platform/hooks';
+import { useDiary } from '@/lib/diary/hooks';
 import { Banner, Button, LinkField } from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 
+import { remoteQueryKeys, useRemoteQueryOptions } from '../hooks/remoteQuery';
 import { useShareStory } from '../hooks/useShareStory';
-import { useStory } from '../hooks/useStory';
-import { isNotFoundError } from '../services/publicContent';
+import { fetchStory, isNotFoundError } from '../services/publicContent';
 
 const strings = storyStrings.share;
 
@@ -18,11 +19,14 @@ export interface StoryLinkActionsProps {
 }
 
 export function StoryLinkActions({ tree }: StoryLinkActionsProps): ReactElement {
-  const { apiUrl } = usePlatform();
+  const diary = useDiary();
   const shareStory = useShareStory();
-  const { data: story, error } = useStory(tree.id);
+  const { data: story, error } = useQuery({
+    ...useRemoteQueryOptions(remoteQueryKeys.link(tree.id)),
+    queryFn: () => fetchStory(diary, tree.id),
+  });
   // The API's host serves the story too, so the link can be sent without a connection.
-  const url = story?.url ?? `${apiUrl}/s/${tree.id}`;
+  const url = story?.url ?? `${diary.platform.apiUrl}/s/${tree.id}`;
 
   if (isNotFoundError(error)) {
     return <Banner tone="accent" message={strings.withheld} />;

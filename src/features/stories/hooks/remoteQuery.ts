@@ -13,6 +13,7 @@ export const remoteQueryKeys = {
   follows: ['stories', 'follows'],
   blocks: ['stories', 'blocks'],
   story: (treeId: string): QueryKey => ['stories', 'story', treeId],
+  link: (treeId: string): QueryKey => ['stories', 'link', treeId],
   person: (userId: string): QueryKey => ['stories', 'person', userId],
 };
 

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
 
 import { useSession } from '@/features/session';
+import type { ApiSchemas } from '@/lib/api';
 import type { Diary } from '@/lib/diary';
 import { useDiary, useDiaryQuery } from '@/lib/diary/hooks';
 
@@ -12,27 +12,25 @@ import type { FeedItem } from '../types';
 import { hasWithdrawnItems } from '../utils/withdrawnItems';
 import { clearImageCaches, remoteQueryKeys, useRemoteQueryOptions } from './remoteQuery';
 
-const PREFETCHED_COVER_COUNT = 20;
-
 export interface Feed {
   query: UseInfiniteQueryResult<FeedItem[]>;
   /** The server's items, or else the cached ones. `undefined` if there are neither. */
   items: FeedItem[] | undefined;
 }
 
-async function storeFeed(diary: Diary, items: FeedItem[], hasMore: boolean): Promise<void> {
+/** Caches the page before it shows, so the offline feed is never older than the one last seen. */
+async function loadFirstPage(diary: Diary): Promise<ApiSchemas['FeedPage']> {
+  const { apiUrl, crashReporter } = diary.platform;
+  const page = await fetchFeedPage(diary);
   const previousItems = await readCachedFeed(diary);
-  await saveCachedFeed(diary, items);
-  if (hasWithdrawnItems(previousItems, items, hasMore)) {
+  await saveCachedFeed(diary, page.visits);
+  if (hasWithdrawnItems(previousItems, page.visits, page.nextCursor !== null)) {
     await clearImageCaches();
   }
-  const coverUrls = items
-    .slice(0, PREFETCHED_COVER_COUNT)
-    .flatMap(({ photos }) => photos.slice(0, 1))
-    .map(({ thumbnailUrl }) => diary.platform.apiUrl + thumbnailUrl);
-  if (coverUrls.length > 0) {
-    await Image.prefetch(coverUrls, 'disk');
+  for (const cover of page.visits.flatMap(({ photos }) => photos.slice(0, 1))) {
+    Image.prefetch(apiUrl + cover.thumbnailUrl, 'disk').catch(crashReporter.reportError);
   }
+  return page;
 }
 
 export function useFeed(): Feed {
@@ -41,18 +39,12 @@ export function useFeed(): Feed {
   const cachedItems = useDiaryQuery(['cachedFeed'], readCachedFeed).data;
   const query = useInfiniteQuery({
     ...useRemoteQueryOptions(remoteQueryKeys.feed, token !== null),
-    queryFn: ({ pageParam }) => fetchFeedPage(diary, pageParam),
+    queryFn: ({ pageParam }) =>
+      pageParam === undefined ? loadFirstPage(diary) : fetchFeedPage(diary, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ visits }) => visits),
   });
-  const { data, hasNextPage } = query;
 
-  useEffect(() => {
-    if (data !== undefined) {
-      storeFeed(diary, data, hasNextPage).catch(diary.platform.crashReporter.reportError);
-    }
-  }, [diary, data, hasNextPage]);
-
-  return { query, items: data ?? (cachedItems?.length ? cachedItems : undefined) };
+  return { query, items: query.data ?? (cachedItems?.length ? cachedItems : undefined) };
 }

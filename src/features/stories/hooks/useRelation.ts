@@ -1,6 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
 
-import { useDiaryMutation, useDiaryQuery } from '@/lib/diary/hooks';
+import { getDiaryQueryKey, useDiary, useDiaryMutation, useDiaryQuery } from '@/lib/diary/hooks';
 import { showErrorToast } from '@/shared/components';
 
 import {
@@ -10,6 +11,8 @@ import {
   setRelation,
 } from '../services/relations';
 
+const QUERY_KEY = ['relations'];
+
 export interface RelationToggle {
   isActive: boolean;
   toggle: () => void;
@@ -17,15 +20,28 @@ export interface RelationToggle {
 
 /** `isActiveOnServer` stands in until the local state has been read. */
 export function useRelation(relation: Relation, isActiveOnServer: boolean): RelationToggle {
+  const queryClient = useQueryClient();
+  const queryKey = getDiaryQueryKey(useDiary(), QUERY_KEY);
   const mutation = useDiaryMutation(setRelation);
-  const { data: activeUrls } = useDiaryQuery(['relations'], async ({ database }) =>
+  const { data: activeUrls } = useDiaryQuery(QUERY_KEY, async ({ database }) =>
     (await listActiveRelations(database.read)).map(getRelationUrl),
   );
-  const isActive = activeUrls?.includes(getRelationUrl(relation)) ?? isActiveOnServer;
+  const url = getRelationUrl(relation);
+  const isActive = activeUrls?.includes(url) ?? isActiveOnServer;
 
+  function handleError(error: Error): void {
+    showErrorToast(error);
+    void queryClient.invalidateQueries({ queryKey });
+  }
+
+  /** The button changes before the write, which may have to wait for a sync transaction. */
   function toggle(): void {
     void selectionAsync();
-    mutation.mutate({ ...relation, isActive: !isActive }, { onError: showErrorToast });
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<string[]>(queryKey, (urls = []) =>
+      isActive ? urls.filter((activeUrl) => activeUrl !== url) : [...urls, url],
+    );
+    mutation.mutate({ ...relation, isActive: !isActive }, { onError: handleError });
   }
 
   return { isActive, toggle };

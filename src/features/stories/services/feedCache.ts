@@ -5,8 +5,6 @@ import type { Diary } from '@/lib/diary';
 
 import type { FeedItem } from '../types';
 
-const MAX_CACHED_ITEMS = 100;
-
 export async function readCachedFeed({ database }: Diary): Promise<FeedItem[]> {
   const rows = await database.read
     .select({ item: cachedFeed.item })
@@ -17,7 +15,7 @@ export async function readCachedFeed({ database }: Diary): Promise<FeedItem[]> {
 
 /** Replaces the whole cache, so it never holds a visit that the server has stopped listing. */
 export function saveCachedFeed({ database }: Diary, items: FeedItem[]): Promise<void> {
-  const rows = items.slice(0, MAX_CACHED_ITEMS).map((item, sortIndex) => ({
+  const rows = items.map((item, sortIndex) => ({
     sortIndex,
     treeId: item.story.id,
     authorId: item.author.id,

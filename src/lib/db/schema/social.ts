@@ -18,7 +18,7 @@ export const follows = sqliteTable(
   (table) => [primaryKey({ columns: [table.followerId, table.targetType, table.targetId] })],
 );
 
-/** The Following feed as it was last loaded, for reading offline. */
+/** The first page of the Following feed, for reading offline. */
 export const cachedFeed = sqliteTable('cached_feed', {
   sortIndex: integer().primaryKey(),
   treeId: text().notNull(),

@@ -4,7 +4,8 @@ export const storyStrings = {
   share: {
     title: 'Privacy and sharing',
     menuItem: 'Privacy',
-    previewTitle: { private: 'What others would see', public: 'What others see' },
+    previewTitle: 'What others would see',
+    liveTitle: 'What others see',
     previewSummary: (visitCount: number, names: string[]): string =>
       visitCount === 0
         ? 'No visits to show yet'
@@ -21,8 +22,8 @@ export const storyStrings = {
     location: 'Location',
     approximate: 'Approximate',
     exact: 'Exact',
-    approximateDescription: 'Others see a 1.5 km circle, never the spot or its place name.',
-    exactDescription: 'Others see exactly where the tree stands, and its place name.',
+    approximateDescription: 'Others see a 1.5 km circle and no place name.',
+    exactDescription: 'Others see the exact spot and its place name.',
     publish: 'Publish story',
     publishTitle: 'Publish this story?',
     publishMessage:
@@ -35,7 +36,6 @@ export const storyStrings = {
     shareLink: 'Share the link',
     signIn: 'Sign in to publish',
     signInAgain: 'Sign in again',
-    guestNotice: 'This tree is private. Publishing it needs an account.',
     saving: 'Saving your change…',
     pending:
       'Your change is waiting to reach Leafback. Until it does, others see what they saw before.',
