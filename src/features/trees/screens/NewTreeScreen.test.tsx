@@ -163,6 +163,6 @@ it('deletes the draft on Discard', async () => {
   await pressButton('Close');
   await pressButton(/^Discard/);
 
-  await waitFor(() => expect(screen.queryByText('New tree')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('New tree')).not.toBeOnTheScreen());
   expect(await getDraft(diary, draftId)).toBeNull();
 });

@@ -70,7 +70,7 @@ it('withdraws that explanation once the visits arrive', async () => {
 
   await act(() => createTestVisit(diary, treeId));
 
-  await waitFor(() => expect(screen.queryByText('Compare needs 2 visits')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Compare needs 2 visits')).not.toBeOnTheScreen());
 });
 
 it('loads further pages to reach the linked visit', async () => {
@@ -98,7 +98,7 @@ it('removes a deleted visit from the timeline', async () => {
   await screen.findByText('Delete this visit?');
   await pressButton('Delete visit');
 
-  await waitFor(() => expect(screen.queryByText('Catkins')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Catkins')).not.toBeOnTheScreen());
 });
 
 describe('a keeper', () => {

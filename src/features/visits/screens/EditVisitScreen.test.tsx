@@ -26,7 +26,7 @@ it('saves a corrected date as no longer estimated', async () => {
   await pressButton('Pick date');
   await pressButton('Save');
 
-  await waitFor(() => expect(screen.queryByText('Edit visit')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit visit')).not.toBeOnTheScreen());
   expect((await getVisitDetails(diary, visitId))?.visit).toMatchObject({
     takenAtLocal: '2020-10-18T10:00:00',
     isDateEstimated: false,
@@ -41,7 +41,7 @@ it('keeps a date that arrives while the form is open', async () => {
 
   await pressButton('Save');
 
-  await waitFor(() => expect(screen.queryByText('Edit visit')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit visit')).not.toBeOnTheScreen());
   expect((await getVisitDetails(diary, visitId))?.visit).toMatchObject({
     ...syncedPatch,
     note: 'Frost',
