@@ -1,3 +1,2 @@
-export * from './core';
 export { useVisitYears } from './hooks/useVisitYears';
 export { YearReviewScreen } from './screens/YearReviewScreen';

@@ -1,19 +1,43 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { trees } from './schema';
+import { photos, trees, visits } from './schema';
 
 /** The trees that the diary shows. Deleting a tree marks only the tree, not its visits. */
 export const isLiveTree: SQL = sql`(${trees.deletedAt} is null and not ${trees.isDetached})`;
 
+/** The unary plus keeps SQLite from reading visits tree by tree, which is slower than one scan. */
+export function belongsToTree(treeCondition: SQL): SQL {
+  return sql`+${visits.treeId} in (select ${trees.id} from ${trees} where ${treeCondition})`;
+}
+
+/** The visits that the diary shows. */
+export const isLiveVisit: SQL = sql`${and(isNull(visits.deletedAt), belongsToTree(isLiveTree))}`;
+
+/** Does not check that the tree itself is live. */
+export function isLiveVisitInTree(treeId: SQLWrapper | string): SQL {
+  return sql`${and(eq(visits.treeId, treeId), isNull(visits.deletedAt))}`;
+}
+
+/** Does not check that the visit itself is live. */
+export function isLivePhotoInVisit(visitId: SQLWrapper | string): SQL {
+  return sql`${and(eq(photos.visitId, visitId), isNull(photos.deletedAt))}`;
+}
+
+/** Compares the photographer's wall-clock time, so the device's time zone has no effect. */
+export function isInYear(year: number): SQL {
+  return sql`(${visits.takenAtLocal} >= ${`${year}`} and ${visits.takenAtLocal} < ${`${year + 1}`})`;
+}
+
+/** From 1 to 12. */
+export const visitMonth = sql<number>`cast(substr(${visits.takenAtLocal}, 6, 2) as integer)`;
+
 // Drizzle omits table names in a single-table select list, so use these subqueries in a join
 // condition or a where clause, where a column argument keeps its table name.
 
-/** A subquery for the id of the tree's latest live visit. */
-export function selectLastVisitId(treeId: SQLWrapper | string): SQL<string | null> {
-  return sql`(select id from visits as last_visit
-    where last_visit.treeId = ${treeId} and last_visit.deletedAt is null
-    order by last_visit.takenAt desc, last_visit.id desc limit 1)`;
-}
+/** Joins each row of `trees` to its latest live visit. */
+export const isLastVisit: SQL = sql`${visits.id} = (select id from visits as last_visit
+  where last_visit.treeId = ${trees.id} and last_visit.deletedAt is null
+  order by last_visit.takenAt desc, last_visit.id desc limit 1)`;
 
 /** A subquery for the id of the visit's cover photo. */
 export function selectCoverPhotoId(visitId: SQLWrapper | string): SQL<string | null> {
@@ -21,3 +45,6 @@ export function selectCoverPhotoId(visitId: SQLWrapper | string): SQL<string | n
     where cover.visitId = ${visitId} and cover.deletedAt is null
     order by cover.sortIndex limit 1)`;
 }
+
+/** Joins each row of `visits` to its cover photo. */
+export const isCoverPhoto: SQL = eq(photos.id, selectCoverPhotoId(visits.id));

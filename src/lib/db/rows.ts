@@ -1,13 +1,25 @@
-import { type Column, getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  count,
+  eq,
+  getTableColumns,
+  getTableName,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { SqlValue } from '@/lib/platform';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
+import { isLiveTree } from './conditions';
 import type { Reader, Transaction } from './database';
 import { DERIVE_COLUMNS, type Entity, ENTITY_TABLES, type EntityRows } from './entities';
+import { type Tree, trees } from './schema';
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const MAX_ROWS_PER_STATEMENT = 250;
+export const MAX_ROWS_PER_STATEMENT = 250;
 
 /** `column IN (values)` with one bound parameter, so that `values` can have any length. */
 export function isInList(column: Column | SQL, values: string[]): SQL {
@@ -22,6 +34,20 @@ export async function selectRows<E extends Entity>(
   const table = ENTITY_TABLES[entity as Entity];
   const rows = await reader.select().from(table).where(isInList(table.id, ids));
   return rows as EntityRows[E][];
+}
+
+/** Returns `undefined` if the tree is unknown, deleted or detached. */
+export function selectLiveTree(reader: Reader, treeId: string): Promise<Tree | undefined> {
+  return reader
+    .select()
+    .from(trees)
+    .where(and(eq(trees.id, treeId), isLiveTree))
+    .get();
+}
+
+export async function countRows(reader: Reader, table: SQLiteTable, where?: SQL): Promise<number> {
+  const row = await reader.select({ rowCount: count() }).from(table).where(where).get();
+  return row?.rowCount ?? 0;
 }
 
 function toSqlValue(column: Column, row: object): SqlValue {

@@ -1,6 +1,6 @@
 import { and, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
-import { isLiveTree, photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
+import { isCoverPhoto, isLiveTree, photos, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 export interface PendingCover {
@@ -36,7 +36,7 @@ export function listPendingCovers(
         isLiveTree,
         or(eq(visits.authorId, userId), eq(trees.ownerId, userId)),
         hasOtherVisit,
-        eq(photos.id, selectCoverPhotoId(visits.id)),
+        isCoverPhoto,
       ),
     )
     .orderBy(desc(trees.createdAt), trees.id, photos.createdAt, visits.takenAt);

@@ -1,16 +1,17 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, isNotNull, isNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { deleteRecordsPermanently } from '@/features/sync/core';
 import {
   type Entity,
   ENTITY_TABLES,
+  isCoverPhoto,
+  isLastVisit,
   isLiveTree,
+  isLiveVisitInTree,
   type Photo,
   photos,
   type Reader,
-  selectCoverPhotoId,
-  selectLastVisitId,
   trees,
   visits,
 } from '@/lib/db';
@@ -44,17 +45,15 @@ function getItemConditions(
 ): Record<Entity, Record<'visit' | 'photo' | 'where', SQL | undefined>> {
   const isOwner = eq(trees.ownerId, userId);
   const isAuthor = eq(visits.authorId, userId);
-  const isCover = eq(photos.id, selectCoverPhotoId(visits.id));
-  const isInTree = eq(visits.treeId, trees.id);
   return {
     tree: {
-      visit: eq(visits.id, selectLastVisitId(trees.id)),
-      photo: isCover,
+      visit: isLastVisit,
+      photo: isCoverPhoto,
       where: and(isOwner, not(trees.isDetached)),
     },
     visit: {
-      visit: isInTree,
-      photo: isCover,
+      visit: eq(visits.treeId, trees.id),
+      photo: isCoverPhoto,
       // Neither the owner nor the author undoes the other's deletion.
       where: and(
         isLiveTree,
@@ -62,7 +61,7 @@ function getItemConditions(
       ),
     },
     photo: {
-      visit: and(isInTree, isNull(visits.deletedAt)),
+      visit: isLiveVisitInTree(trees.id),
       photo: eq(photos.visitId, visits.id),
       where: and(isLiveTree, isAuthor),
     },

@@ -1,7 +1,15 @@
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 
 import { getDueAt } from '@/features/trees/core';
-import { isInList, isLiveTree, reminders, selectLastVisitId, trees, visits } from '@/lib/db';
+import {
+  isInList,
+  isLastVisit,
+  isLiveTree,
+  MAX_ROWS_PER_STATEMENT,
+  reminders,
+  trees,
+  visits,
+} from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
@@ -11,8 +19,6 @@ import {
   getNextIntervalDayOffset,
   getNextRemembranceAt,
 } from '../utils/fireTimes';
-
-const MAX_ROWS_PER_INSERT = 250;
 
 export function listTreeReminders(diary: Diary, treeId: string): Promise<Reminder[]> {
   return diary.database.read
@@ -53,7 +59,7 @@ export async function listReminderTrees(diary: Diary): Promise<ReminderTree[]> {
       lastVisitAt: visits.takenAt,
     })
     .from(trees)
-    .leftJoin(visits, eq(visits.id, selectLastVisitId(trees.id)))
+    .leftJoin(visits, isLastVisit)
     .where(and(isLiveTree, or(isNotNull(trees.reminderDays), isNotNull(trees.memorial))))
     .orderBy(trees.sortName, trees.id);
 
@@ -100,7 +106,7 @@ export async function updateReminderRows(
 
   await diary.database.write(async (tx) => {
     await tx.delete(reminders).where(isInList(reminders.id, obsoleteIds));
-    for (const chunk of splitIntoChunks(changedRows, MAX_ROWS_PER_INSERT)) {
+    for (const chunk of splitIntoChunks(changedRows, MAX_ROWS_PER_STATEMENT)) {
       await tx
         .insert(reminders)
         .values(chunk)

@@ -1,7 +1,14 @@
 import { and, inArray, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { belongsToTree, isInYear, isLiveVisit, visitMonth } from '@/features/year-review/core';
-import { isLiveTree, trees, visits } from '@/lib/db';
+import {
+  belongsToTree,
+  isInYear,
+  isLiveTree,
+  isLiveVisit,
+  trees,
+  visitMonth,
+  visits,
+} from '@/lib/db';
 
 import { hasPeriod, type SearchFilter } from '../utils/searchQuery';
 

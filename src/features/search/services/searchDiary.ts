@@ -1,7 +1,7 @@
-import { count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { listTreeSummaries, type TreeSummary } from '@/features/trees/core';
-import { type Photo, photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
+import { countRows, isCoverPhoto, type Photo, photos, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import { parseSearchQuery, type SearchQuery, splitTerms } from '../utils/searchQuery';
@@ -69,19 +69,10 @@ function listMatchingVisits(
     })
     .from(visits)
     .innerJoin(trees, eq(trees.id, treeId))
-    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(id)))
+    .leftJoin(photos, isCoverPhoto)
     .where(condition)
     .orderBy(desc(takenAtLocal))
     .limit(limit);
-}
-
-async function countRows(
-  diary: Diary,
-  table: typeof trees | typeof visits,
-  condition: Condition,
-): Promise<number> {
-  const [row] = await diary.database.read.select({ count: count() }).from(table).where(condition);
-  return row?.count ?? 0;
 }
 
 /** Returns `null` for a query with no word, year or month. */
@@ -104,10 +95,10 @@ export async function searchDiary(
   const treeCount =
     treeMatches.length < treeLimit
       ? treeMatches.length
-      : await countRows(diary, trees, treeCondition);
+      : await countRows(diary.database.read, trees, treeCondition);
   const visitCount =
     visitMatches.length < visitLimit
       ? visitMatches.length
-      : await countRows(diary, visits, visitCondition);
+      : await countRows(diary.database.read, visits, visitCondition);
   return { query, terms, trees: treeMatches, treeCount, visits: visitMatches, visitCount };
 }

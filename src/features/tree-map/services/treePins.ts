@@ -1,7 +1,7 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import type { MapPin } from '@/features/map/core';
-import { isLiveTree, photos, selectCoverPhotoId, selectLastVisitId, trees, visits } from '@/lib/db';
+import { isCoverPhoto, isLastVisit, isLiveTree, photos, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 /** Returns a pin for every tree. The tree that was last added or revisited comes first. */
@@ -10,8 +10,8 @@ export function listTreePins(diary: Diary): Promise<MapPin[]> {
   return diary.database.read
     .select({ id, lat, lng, label: name, thumbnailPath: photos.thumbnailPath })
     .from(trees)
-    .leftJoin(visits, eq(visits.id, selectLastVisitId(trees.id)))
-    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
+    .leftJoin(visits, isLastVisit)
+    .leftJoin(photos, isCoverPhoto)
     .where(isLiveTree)
     .orderBy(
       desc(sql`coalesce(${visits.createdAt}, ${trees.createdAt})`),

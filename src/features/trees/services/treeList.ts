@@ -1,6 +1,6 @@
-import { and, count, desc, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
-import { isLiveTree, trees } from '@/lib/db';
+import { countRows, isLiveTree, trees } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import type { Preferences } from '@/lib/preferences';
 import type { PageRange } from '@/shared/types/paging';
@@ -45,19 +45,11 @@ export function listSortedTrees(
   return listTreeSummaries(diary, { where: inArray(trees.id, pageTreeIds), orderBy, limit });
 }
 
-async function countLiveTrees(diary: Diary, where?: SQL): Promise<number> {
-  const row = await diary.database.read
-    .select({ treeCount: count() })
-    .from(trees)
-    .where(and(isLiveTree, where))
-    .get();
-  return row?.treeCount ?? 0;
-}
-
 export async function countTrees(diary: Diary): Promise<TreeCounts> {
+  const { read } = diary.database;
   const now = diary.platform.clock.getNow().toISOString();
   return {
-    treeCount: await countLiveTrees(diary),
-    dueCount: await countLiveTrees(diary, lte(dueAt, now)),
+    treeCount: await countRows(read, trees, isLiveTree),
+    dueCount: await countRows(read, trees, and(isLiveTree, lte(dueAt, now))),
   };
 }

@@ -1,14 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { commitDraft } from '@/features/visits/core';
-import {
-  invites,
-  isLiveTree,
-  type RecordWriter,
-  type Transaction,
-  type Tree,
-  trees,
-} from '@/lib/db';
+import { invites, type RecordWriter, selectLiveTree, type Transaction, type Tree } from '@/lib/db';
 import { type Diary, writeRecords } from '@/lib/diary';
 import type { Coordinates } from '@/shared/types/geo';
 
@@ -19,11 +12,7 @@ import { canEditTree } from '../utils/treePermissions';
 import { insertTree } from './insertTree';
 
 async function requireOwnTree(diary: Diary, writer: RecordWriter, treeId: string): Promise<Tree> {
-  const tree = await writer.tx
-    .select()
-    .from(trees)
-    .where(and(eq(trees.id, treeId), isLiveTree))
-    .get();
+  const tree = await selectLiveTree(writer.tx, treeId);
   if (tree === undefined) {
     throw new Error(`Tree ${treeId} is unknown or deleted`);
   }

@@ -1,11 +1,11 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import {
+  isCoverPhoto,
+  isLastVisit,
   isLiveTree,
   type Photo,
   photos,
-  selectCoverPhotoId,
-  selectLastVisitId,
   type Tree,
   trees,
   type Visit,
@@ -36,8 +36,8 @@ export function listTreeSummaries(diary: Diary, query: TreeSummaryQuery): Promis
   return diary.database.read
     .select({ tree: trees, lastVisit: visits, cover: photos, visitCount })
     .from(trees)
-    .leftJoin(visits, eq(visits.id, selectLastVisitId(trees.id)))
-    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
+    .leftJoin(visits, isLastVisit)
+    .leftJoin(photos, isCoverPhoto)
     .where(and(isLiveTree, query.where))
     .orderBy(...(query.orderBy ?? []), trees.id)
     .limit(query.limit)

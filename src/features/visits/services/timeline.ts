@@ -2,11 +2,10 @@ import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
 import {
   isInList,
-  isLiveTree,
   type Photo,
   photos,
+  selectLiveTree,
   type Tree,
-  trees,
   users,
   type Visit,
   visits,
@@ -72,10 +71,6 @@ export async function getVisitDetails(diary: Diary, visitId: string): Promise<Vi
   if (entry === undefined) {
     return null;
   }
-  const tree = await diary.database.read
-    .select()
-    .from(trees)
-    .where(and(eq(trees.id, entry.visit.treeId), isLiveTree))
-    .get();
+  const tree = await selectLiveTree(diary.database.read, entry.visit.treeId);
   return tree === undefined ? null : { ...entry, tree };
 }

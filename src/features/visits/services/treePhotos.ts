@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 
-import { type Photo, photos, visits } from '@/lib/db';
+import { isLivePhotoInVisit, isLiveVisitInTree, type Photo, photos, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 export type TreePhoto = Pick<
@@ -14,7 +14,7 @@ export function listTreePhotos(diary: Diary, treeId: string): Promise<TreePhoto[
   return diary.database.read
     .select({ id, visitId, width, height, localPath, thumbnailPath })
     .from(visits)
-    .innerJoin(photos, and(eq(photos.visitId, visits.id), isNull(photos.deletedAt)))
-    .where(and(eq(visits.treeId, treeId), isNull(visits.deletedAt)))
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
+    .where(isLiveVisitInTree(treeId))
     .orderBy(desc(visits.takenAt), desc(visits.id), photos.sortIndex);
 }

@@ -1,6 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
-
-import { type Photo, photos, selectCoverPhotoId, type Visit, visits } from '@/lib/db';
+import { isCoverPhoto, isLiveVisitInTree, type Photo, photos, type Visit, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 export interface VisitCover {
@@ -13,7 +11,7 @@ export function listVisitCovers(diary: Diary, treeId: string): Promise<VisitCove
   return diary.database.read
     .select({ visit: visits, cover: photos })
     .from(visits)
-    .innerJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
-    .where(and(eq(visits.treeId, treeId), isNull(visits.deletedAt)))
+    .innerJoin(photos, isCoverPhoto)
+    .where(isLiveVisitInTree(treeId))
     .orderBy(visits.takenAt, visits.id);
 }

@@ -1,9 +1,11 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import {
+  isLivePhotoInVisit,
   isLiveTree,
   photos,
   type RecordWriter,
+  selectLiveTree,
   type Tree,
   trees,
   type Visit,
@@ -84,7 +86,7 @@ export function deleteVisitPhoto(
     const livePhotos = await writer.tx
       .select({ id: photos.id })
       .from(photos)
-      .where(and(eq(photos.visitId, visitId), isNull(photos.deletedAt)));
+      .where(isLivePhotoInVisit(visitId));
     if (!livePhotos.some((photo) => photo.id === photoId)) {
       throw new Error(`Visit ${visitId} has no photo ${photoId}`);
     }
@@ -104,12 +106,7 @@ export function moveVisit(
   return writeRecords(diary, async (writer) => {
     await requireOwnVisit(diary, writer, visitId);
     // The diary holds only trees that its user owns or keeps, so any live tree qualifies.
-    const targetTree = await writer.tx
-      .select({ id: trees.id })
-      .from(trees)
-      .where(and(eq(trees.id, treeId), isLiveTree))
-      .get();
-    if (targetTree === undefined) {
+    if ((await selectLiveTree(writer.tx, treeId)) === undefined) {
       throw new Error(`Cannot move visit ${visitId}: tree ${treeId} is unknown or deleted`);
     }
     await writer.update('visit', visitId, { treeId });

@@ -1,6 +1,6 @@
-import { and, count, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, ne, sql } from 'drizzle-orm';
 
-import { visits } from '@/lib/db';
+import { countRows, isLiveVisitInTree, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 /** Returns each local day (`YYYY-MM-DD`) on which the tree has a live visit, oldest first. */
@@ -9,19 +9,13 @@ export async function listVisitDays(diary: Diary, treeId: string): Promise<strin
   const rows = await diary.database.read
     .selectDistinct({ day })
     .from(visits)
-    .where(and(eq(visits.treeId, treeId), isNull(visits.deletedAt)))
+    .where(isLiveVisitInTree(treeId))
     .orderBy(day)
     .values();
   return rows.flat();
 }
 
-export async function countVisitsByOtherAuthors(diary: Diary, treeId: string): Promise<number> {
-  const row = await diary.database.read
-    .select({ visitCount: count() })
-    .from(visits)
-    .where(
-      and(eq(visits.treeId, treeId), isNull(visits.deletedAt), ne(visits.authorId, diary.userId)),
-    )
-    .get();
-  return row?.visitCount ?? 0;
+export function countVisitsByOtherAuthors(diary: Diary, treeId: string): Promise<number> {
+  const isByOtherAuthor = ne(visits.authorId, diary.userId);
+  return countRows(diary.database.read, visits, and(isLiveVisitInTree(treeId), isByOtherAuthor));
 }

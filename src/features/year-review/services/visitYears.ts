@@ -1,26 +1,10 @@
-import { and, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
-import { isLiveTree, trees, visits } from '@/lib/db';
+import { isLiveVisit, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 /** Years compare as text of four digits. */
 const AFTER_LAST_YEAR = '9999';
-
-/** The unary plus keeps SQLite from reading visits tree by tree, which is slower than one scan. */
-export function belongsToTree(treeCondition: SQL): SQL {
-  return sql`+${visits.treeId} in (select ${trees.id} from ${trees} where ${treeCondition})`;
-}
-
-/** The visits that the diary shows. */
-export const isLiveVisit: SQL = sql`${and(isNull(visits.deletedAt), belongsToTree(isLiveTree))}`;
-
-/** Compares the photographer's wall-clock time, so the device's time zone has no effect. */
-export function isInYear(year: number): SQL {
-  return sql`(${visits.takenAtLocal} >= ${`${year}`} and ${visits.takenAtLocal} < ${`${year + 1}`})`;
-}
-
-/** From 1 to 12. */
-export const visitMonth = sql<number>`cast(substr(${visits.takenAtLocal}, 6, 2) as integer)`;
 
 /** Returns the years that have a visit, latest first. */
 export async function listVisitYears(diary: Diary): Promise<number[]> {

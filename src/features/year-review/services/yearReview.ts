@@ -1,10 +1,18 @@
-import { and, count, eq, isNull, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, notInArray, type SQL, sql } from 'drizzle-orm';
 
-import { type Photo, photos, selectCoverPhotoId, visits } from '@/lib/db';
+import {
+  isCoverPhoto,
+  isInYear,
+  isLiveVisit,
+  isLiveVisitInTree,
+  type Photo,
+  photos,
+  visitMonth,
+  visits,
+} from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { getSeason } from '@/shared/utils/seasons';
 
-import { isInYear, isLiveVisit, visitMonth } from './visitYears';
 import { isFirstVisitedIn, listYearTrees, type YearTree } from './yearTrees';
 
 /** Each collage photo is the one nearest to its month, so that the three show different seasons. */
@@ -30,7 +38,7 @@ export interface YearReview {
 }
 
 function isTreeVisitInYear(treeId: string, year: number): SQL | undefined {
-  return and(eq(visits.treeId, treeId), isNull(visits.deletedAt), isInYear(year));
+  return and(isLiveVisitInTree(treeId), isInYear(year));
 }
 
 async function countMonthlyVisits(diary: Diary, condition: SQL | undefined): Promise<number[]> {
@@ -45,7 +53,7 @@ async function countMonthlyVisits(diary: Diary, condition: SQL | undefined): Pro
   );
 }
 
-async function countTrees(
+async function countVisitedTrees(
   diary: Diary,
   year: number,
 ): Promise<Pick<YearReview, 'treeCount' | 'newTreeCount'>> {
@@ -84,7 +92,7 @@ async function listCollagePhotos(
         thumbnailPath: photos.thumbnailPath,
       })
       .from(visits)
-      .innerJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
+      .innerJoin(photos, isCoverPhoto)
       .where(and(isTreeVisitInYear(tree.id, year), notInArray(visits.id, usedVisitIds)))
       .orderBy(sql`abs(${visitMonth} - ${month})`, visits.takenAt)
       .limit(1);
@@ -115,7 +123,7 @@ export async function getYearReview(diary: Diary, year: number): Promise<YearRev
   const monthlyVisitCounts = await countMonthlyVisits(diary, and(isInYear(year), isLiveVisit));
   return {
     year,
-    ...(await countTrees(diary, year)),
+    ...(await countVisitedTrees(diary, year)),
     visitCount: monthlyVisitCounts.reduce((sum, visitCount) => sum + visitCount),
     monthlyVisitCounts,
     mostVisitedTree: {

@@ -1,10 +1,8 @@
 import { and, count, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
+import { isInYear, isLiveVisit, photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import type { PageRange } from '@/shared/types/paging';
-
-import { isInYear, isLiveVisit } from './visitYears';
 
 export interface YearTree {
   id: string;

@@ -1,1 +1,0 @@
-export { belongsToTree, isInYear, isLiveVisit, visitMonth } from './services/visitYears';
