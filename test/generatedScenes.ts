@@ -1,7 +1,8 @@
 import { createCanvas } from '@napi-rs/canvas';
 
+import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 import type { Size } from '@/shared/types/size';
-import { IDENTITY, RADIANS_PER_DEGREE, type Similarity } from '@/shared/utils/similarity';
+import { IDENTITY, type Similarity } from '@/shared/utils/similarity';
 
 const TWIG_COUNT = 900;
 const LEAF_COUNT = 500;

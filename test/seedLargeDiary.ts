@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { insertTree } from '@/features/trees/core';
 import { type Diary, writeRecords } from '@/lib/diary';
 
@@ -12,7 +14,7 @@ const NOTES = [
   'Bare again. Counted three nests.',
 ];
 const FIRST_VISIT_MS = Date.parse('2019-01-01T09:00:00Z');
-const DIARY_SPAN_MS = 8 * 365 * 86_400_000;
+const DIARY_SPAN_MS = 8 * 365 * millisecondsInDay;
 
 /** Returns a well-spread fraction in [0, 1) that depends only on its arguments. */
 function getFraction(index: number, step: number): number {

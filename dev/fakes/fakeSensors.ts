@@ -1,10 +1,10 @@
 import type { LocationSource, Network, OrientationSample, OrientationSensor } from '@/lib/platform';
+import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 
 import type { DeviceState } from '../device/deviceState';
 import { deviceStore } from '../device/deviceStore';
 
 const ORIENTATION_INTERVAL_MS = 50;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function getOrientationSample({ headingDeg, pitchDeg, rollDeg }: DeviceState): OrientationSample {
   const heading = headingDeg * RADIANS_PER_DEGREE;

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { PermissionKind } from '@/lib/platform';
+import { BYTES_PER_MEGABYTE } from '@/shared/constants/units';
 
 import { deviceStore, getDeviceTime, setDeviceTime } from '../../device/deviceStore';
 import { NumberField, SelectField } from './fields';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 const PERMISSION_LABELS: [PermissionKind, string][] = [
   ['camera', 'Camera'],

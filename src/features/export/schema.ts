@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { treeNameSchema } from '@/features/trees/core';
 import { noteSchema } from '@/features/visits/core';
 import { MAX_DEDICATION_LENGTH, MAX_NAME_LENGTH } from '@/shared/constants/limits';
+import { LEAP_YEAR } from '@/shared/constants/units';
 import { createTextSchema } from '@/shared/utils/textSchema';
 
 export const ARCHIVE_FORMAT = 'leafback-diary';
@@ -11,7 +12,6 @@ export const MANIFEST_PATH = 'diary.json';
 export const PHOTO_DIRECTORY = 'photos';
 
 const MAX_UTC_OFFSET_MINUTES = 24 * 60;
-const LEAP_YEAR = 2000;
 
 // The rules are as strict as the server's, so that every restored record can be backed up.
 const instantSchema = z.iso.datetime({ precision: 3 });

@@ -1,9 +1,5 @@
-import {
-  invertTransform,
-  RADIANS_PER_DEGREE,
-  type Similarity,
-  transformPoint,
-} from '../../shared/utils/similarity';
+import { RADIANS_PER_DEGREE } from '../../shared/constants/units';
+import { invertTransform, type Similarity, transformPoint } from '../../shared/utils/similarity';
 import { applyBoxBlur, applyGaussianBlur, createRaster, type Raster } from './raster';
 
 /** Two complex numbers a pixel: the gradient, and the gradient with its angle doubled. */

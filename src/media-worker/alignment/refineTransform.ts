@@ -1,8 +1,8 @@
+import { RADIANS_PER_DEGREE } from '../../shared/constants/units';
 import {
   composeTransforms,
   IDENTITY,
   type Point,
-  RADIANS_PER_DEGREE,
   type Similarity,
   transformPoint,
 } from '../../shared/utils/similarity';

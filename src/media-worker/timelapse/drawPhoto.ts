@@ -1,5 +1,5 @@
 import type { VideoPhoto, VideoSettings } from '../../lib/platform/media';
-import { RADIANS_PER_DEGREE } from '../../shared/utils/similarity';
+import { RADIANS_PER_DEGREE } from '../../shared/constants/units';
 
 /** As a fraction of the video's short edge. */
 const CAPTION_FONT_SIZE = 0.04;

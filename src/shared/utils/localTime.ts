@@ -1,6 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-
-const MS_PER_MINUTE = 60_000;
 
 export interface CaptureTime {
   takenAt: string;
@@ -25,7 +24,7 @@ export function resolveCaptureTime(
   const instantMs =
     utcOffsetMinutes === null
       ? Date.parse(takenAtLocal)
-      : Date.parse(`${takenAtLocal}Z`) - utcOffsetMinutes * MS_PER_MINUTE;
+      : Date.parse(`${takenAtLocal}Z`) - utcOffsetMinutes * millisecondsInMinute;
   return { takenAt: new Date(instantMs).toISOString(), takenAtLocal, utcOffsetMinutes };
 }
 

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../constants/units';
 import type { Size } from '../types/size';
 
 export interface Point {
@@ -17,8 +18,6 @@ export interface Similarity {
 }
 
 export const IDENTITY: Similarity = { scale: 1, rotationDeg: 0, translateX: 0, translateY: 0 };
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function transformPoint(transform: Similarity, { x, y }: Point): Point {
   'worklet';

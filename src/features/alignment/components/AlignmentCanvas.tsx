@@ -7,13 +7,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PhotoImage } from '@/features/photos';
 import type { Photo } from '@/lib/db';
 import { alignmentStrings as strings } from '@/shared/constants/strings/alignment';
+import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 import type { Size } from '@/shared/types/size';
-import {
-  IDENTITY,
-  RADIANS_PER_DEGREE,
-  type Similarity,
-  transformPoint,
-} from '@/shared/utils/similarity';
+import { IDENTITY, type Similarity, transformPoint } from '@/shared/utils/similarity';
 
 import { adjustTransform } from '../utils/adjustTransform';
 import { normalizeSize } from '../utils/referenceFrames';

@@ -1,6 +1,6 @@
 import type { Direction, OrientationSample } from '@/lib/platform';
+import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 
-const DEG_PER_RAD = 180 / Math.PI;
 /** The weight of a new sample. At 20 samples a second, the hint settles in about half a second. */
 const SMOOTHING_WEIGHT = 0.3;
 
@@ -25,8 +25,8 @@ export function smoothDirection(previous: Direction, sample: Direction): Directi
 export function getAim({ cameraDirection, rollDeg }: OrientationSample): Aim {
   const { east, north, up } = cameraDirection;
   return {
-    headingDeg: (Math.round(Math.atan2(east, north) * DEG_PER_RAD) + 360) % 360,
-    pitchDeg: Math.round(Math.atan2(up, Math.hypot(east, north)) * DEG_PER_RAD),
+    headingDeg: (Math.round(Math.atan2(east, north) / RADIANS_PER_DEGREE) + 360) % 360,
+    pitchDeg: Math.round(Math.atan2(up, Math.hypot(east, north)) / RADIANS_PER_DEGREE),
     rollDeg: Math.round(rollDeg),
   };
 }

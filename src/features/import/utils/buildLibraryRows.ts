@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { LibraryAsset } from '@/lib/platform';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
@@ -17,10 +19,8 @@ export interface LibraryRow {
   photos: LibraryPhoto[];
 }
 
-const MS_PER_MINUTE = 60_000;
-
 export function toLibraryPhoto(asset: LibraryAsset): LibraryPhoto {
-  const offsetMs = new Date(asset.fileTimeMs).getTimezoneOffset() * MS_PER_MINUTE;
+  const offsetMs = new Date(asset.fileTimeMs).getTimezoneOffset() * millisecondsInMinute;
   const day = new Date(asset.fileTimeMs - offsetMs).toISOString().slice(0, 10);
   return { ...asset, origin: 'library', day };
 }

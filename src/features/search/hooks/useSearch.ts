@@ -2,12 +2,13 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDiaryQuery } from '@/lib/diary/hooks';
+import { PAGE_SIZE } from '@/shared/constants/limits';
 
 import { searchDiary, type SearchLimits, type SearchResults } from '../services/searchDiary';
 import type { SearchQuery } from '../utils/searchQuery';
 
 const EMPTY_QUERY: SearchQuery = { text: '', year: null, month: null };
-const PAGE_SIZE = 30;
+
 /** Few trees at first, so that the visits show on the first screen. */
 const INITIAL_LIMITS: SearchLimits = { treeLimit: 3, visitLimit: PAGE_SIZE };
 

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useVisitYears } from '@/features/year-review';
 import { QueryBoundary, Screen, StateView } from '@/shared/components';
 import { searchStrings as strings } from '@/shared/constants/strings/search';
+import { MONTHS } from '@/shared/constants/units';
 import { formatMonth } from '@/shared/utils/formatDate';
 
 import { FilterChipRow } from '../components/FilterChipRow';
@@ -14,7 +15,6 @@ import { SearchBar } from '../components/SearchBar';
 import { SearchResultList } from '../components/SearchResultList';
 import { useSearch } from '../hooks/useSearch';
 import type { SearchResults } from '../services/searchDiary';
-import { MONTHS } from '../utils/searchQuery';
 
 export function SearchScreen(): ReactElement {
   const { query, updateQuery, resultsQuery, loadMoreTrees, loadMoreVisits } = useSearch();

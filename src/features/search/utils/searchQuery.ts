@@ -1,7 +1,6 @@
 import { formatMonth } from '@/shared/utils/formatDate';
 import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
-export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 /** Keeps the statement within SQLite's limit on expression depth when a long text is pasted. */
 const MAX_TERM_COUNT = 32;
 const YEAR_PATTERN = /^(18|19|20)\d\d$/;

@@ -1,6 +1,7 @@
 import type { NewRecord, Photo, RecordWriter, Tree, Visit } from '@/lib/db';
 import { type Diary, writeRecords } from '@/lib/diary';
 import { MAX_NOTE_LENGTH } from '@/shared/constants/limits';
+import { countCodePoints } from '@/shared/utils/textSchema';
 
 type SyncColumn = 'deletedAt' | 'groupTimestamps' | 'pendingGroups' | 'isOnServer';
 
@@ -40,7 +41,7 @@ export interface CloneRequest<PhotoInput extends SourcePhoto> {
 /** The note is never cut: the name is left out if both do not fit. */
 function appendAuthorName(note: string, authorName: string | null | undefined): string {
   const creditedNote = authorName ? `${note}\n— ${authorName}`.trim() : note;
-  return [...creditedNote].length <= MAX_NOTE_LENGTH ? creditedNote : note;
+  return countCodePoints(creditedNote) <= MAX_NOTE_LENGTH ? creditedNote : note;
 }
 
 /**

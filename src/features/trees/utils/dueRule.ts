@@ -1,6 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
-
-const MS_PER_DAY = 86_400_000;
 
 export type DueStatus = 'notDue' | 'dueToday' | 'overdue';
 
@@ -9,7 +8,7 @@ export function getDueAt(reminderDays: number | null, lastVisitAt: string | null
   if (reminderDays === null || lastVisitAt === null) {
     return null;
   }
-  return new Date(Date.parse(lastVisitAt) + reminderDays * MS_PER_DAY);
+  return new Date(Date.parse(lastVisitAt) + reminderDays * millisecondsInDay);
 }
 
 export function getDueStatus(dueAt: Date | null, now: Date): DueStatus {

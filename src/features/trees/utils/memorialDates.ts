@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { Memorial } from '@/lib/db';
 import { treeStrings } from '@/shared/constants/strings/trees';
+import { LEAP_YEAR } from '@/shared/constants/units';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-const LEAP_YEAR = 2000;
 const fullDateSchema = z.iso.date();
 
 /** Returns the `MM-DD` of a full date, and `null` for a year alone or any other text. */

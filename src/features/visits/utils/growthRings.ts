@@ -1,8 +1,8 @@
 import { visitStrings } from '@/shared/constants/strings/visits';
+import { MONTHS } from '@/shared/constants/units';
 import { formatMonth } from '@/shared/utils/formatDate';
 import { getSeason } from '@/shared/utils/seasons';
 
-const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const MAX_DAYS_PER_MONTH = 31;
 
 export interface RingDot {

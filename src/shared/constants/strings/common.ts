@@ -5,7 +5,6 @@ export const commonStrings = {
   close: 'Close',
   copyLink: 'Copy link',
   linkCopied: 'Link copied',
-  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',

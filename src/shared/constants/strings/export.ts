@@ -1,6 +1,5 @@
+import { BYTES_PER_MEGABYTE } from '@/shared/constants/units';
 import { formatCount, formatNumber } from '@/shared/utils/formatNumber';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 type Counts = Record<'treeCount' | 'visitCount' | 'photoCount', number>;
 
