@@ -1,6 +1,7 @@
 export type { PhotoMetadata, PhotoSource } from './schema';
 export { deletePhotoFiles, reservePhotoPaths } from './services/photoPaths';
 export { readPhotoSource } from './services/readPhotoSource';
+export { readRenderedJpeg } from './services/readRenderedJpeg';
 export { storePhoto } from './services/storePhoto';
 export { MAX_CONCURRENT_DECODES, storeThumbnail } from './services/storeRenderedJpeg';
 export { PhotoError } from './utils/photoError';

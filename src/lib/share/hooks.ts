@@ -4,6 +4,8 @@ import type { View } from 'react-native';
 
 import { usePlatform } from '@/lib/platform/hooks';
 
+import { shareBytes } from './shareBytes';
+
 export interface ViewImage {
   /** A mounted view with `collapsable={false}` and an opaque background. */
   viewRef: RefObject<View | null>;
@@ -13,17 +15,14 @@ export interface ViewImage {
 
 /** Captures a view at the screen's pixel density, as a JPEG without location, and shares it. */
 export function useShareViewImage(): UseMutationResult<void, Error, ViewImage> {
-  const { fileSystem, shareSheet, viewCapturer } = usePlatform();
+  const platform = usePlatform();
 
   async function shareViewImage({ viewRef, fileName }: ViewImage): Promise<void> {
     if (viewRef.current === null) {
       throw new Error(`The view for ${fileName} is not mounted`);
     }
-    const jpeg = await viewCapturer.captureJpeg(viewRef.current);
-    // The file stays in the cache, because Android apps read it after the share sheet has closed.
-    const path = `shared/${fileName}.jpg`;
-    await fileSystem.cacheStore.writeBytes(path, jpeg);
-    await shareSheet.shareFile(fileSystem.cacheStore.getUri(path), 'image/jpeg');
+    const bytes = await platform.viewCapturer.captureJpeg(viewRef.current);
+    await shareBytes(platform, { fileName: `${fileName}.jpg`, mimeType: 'image/jpeg', bytes });
   }
 
   return useMutation({ mutationFn: shareViewImage });

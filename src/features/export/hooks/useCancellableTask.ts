@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { Diary } from '@/lib/diary';
 import { useDiaryMutation } from '@/lib/diary/hooks';
+import { useTaskAbort } from '@/shared/hooks/useTaskAbort';
 import { isDiskFullError, UserFacingError } from '@/shared/utils/errors';
 
 import type { TaskOptions, TaskProgress } from '../types';
@@ -22,13 +23,11 @@ export interface CancellableTask<Input, Result> {
 export function useCancellableTask<Input, Result>(
   runTask: (diary: Diary, input: Input, options: TaskOptions) => Promise<Result>,
 ): CancellableTask<Input, Result> {
-  const controllerRef = useRef<AbortController>(null);
+  const { createSignal, abort } = useTaskAbort();
   const [progress, setProgress] = useState<TaskProgress | null>(null);
 
   const { mutate, isPending, data, error } = useDiaryMutation(async (diary, input: Input) => {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    const options = { signal: controllerRef.current.signal, onProgress: setProgress };
+    const options = { signal: createSignal(), onProgress: setProgress };
     try {
       return await runTask(diary, input, options);
     } catch (cause) {
@@ -40,14 +39,12 @@ export function useCancellableTask<Input, Result>(
     }
   });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
   return {
     start(input) {
       setProgress(null);
       mutate(input);
     },
-    cancel: () => controllerRef.current?.abort(),
+    cancel: abort,
     isRunning: isPending,
     progress,
     result: data,

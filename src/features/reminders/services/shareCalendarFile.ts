@@ -1,13 +1,12 @@
 import type { Diary } from '@/lib/diary';
+import { shareBytes } from '@/lib/share';
 
 import { buildCalendarFile, type RemembranceEvent } from '../utils/buildCalendarFile';
 
-/** The file stays in the cache, because an Android app may read it after the sheet has closed. */
-const CALENDAR_FILE_PATH = 'remembrance-day.ics';
-
-export async function shareCalendarFile(diary: Diary, event: RemembranceEvent): Promise<void> {
-  const { clock, fileSystem, shareSheet } = diary.platform;
-  const text = buildCalendarFile(event, clock.getNow());
-  await fileSystem.cacheStore.writeBytes(CALENDAR_FILE_PATH, new TextEncoder().encode(text));
-  await shareSheet.shareFile(fileSystem.cacheStore.getUri(CALENDAR_FILE_PATH), 'text/calendar');
+export function shareCalendarFile({ platform }: Diary, event: RemembranceEvent): Promise<void> {
+  return shareBytes(platform, {
+    fileName: 'remembrance-day.ics',
+    mimeType: 'text/calendar',
+    bytes: new TextEncoder().encode(buildCalendarFile(event, platform.clock.getNow())),
+  });
 }

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useDiaryMutation } from '@/lib/diary/hooks';
 import { showToast } from '@/shared/components';
 import { timelapseStrings } from '@/shared/constants/strings/timelapse';
+import { useTaskAbort } from '@/shared/hooks/useTaskAbort';
 
 import type { TimelapseOptions } from '../schema';
 import {
@@ -23,17 +24,14 @@ export interface TimelapseJob {
 
 /** Leaving the screen cancels the job. */
 export function useTimelapseJob(treeId: string): TimelapseJob {
-  const controllerRef = useRef<AbortController>(null);
+  const { createSignal, abort } = useTaskAbort();
   const [progress, setProgress] = useState<TimelapseProgress | null>(null);
   const mutation = useDiaryMutation(createTimelapse);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
   function start(options: TimelapseOptions): void {
-    controllerRef.current = new AbortController();
     setProgress({ stage: 'encoding', doneCount: 0, totalCount: options.visitIds.length });
     mutation.mutate(
-      { treeId, options, signal: controllerRef.current.signal, onProgress: setProgress },
+      { treeId, options, signal: createSignal(), onProgress: setProgress },
       { onSuccess: (video) => video === null && showToast(timelapseStrings.cancelled) },
     );
   }
@@ -43,7 +41,7 @@ export function useTimelapseJob(treeId: string): TimelapseJob {
     video: mutation.data ?? null,
     error: mutation.error,
     start,
-    cancel: () => controllerRef.current?.abort(),
+    cancel: abort,
     reset: mutation.reset,
   };
 }

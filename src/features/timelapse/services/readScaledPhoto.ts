@@ -1,3 +1,4 @@
+import { readRenderedJpeg } from '@/features/photos/core';
 import type { Photo } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
@@ -12,14 +13,8 @@ export async function readScaledPhoto(
   if (localPath === null) {
     throw new Error(`Photo ${id} has no localPath`);
   }
-  const { uri } = await platform.imageProcessor.renderJpeg(files.getUri(localPath), {
+  return readRenderedJpeg(platform, files.getUri(localPath), {
     maxSidePx: Math.ceil((shortSidePx * Math.max(width, height)) / Math.min(width, height)),
     quality: JPEG_QUALITY,
   });
-  try {
-    const reader = await platform.fileSystem.openReader(uri);
-    return await reader.read(0, reader.byteCount).finally(() => reader.close());
-  } finally {
-    await platform.fileSystem.deleteTemporaryFile(uri);
-  }
 }
