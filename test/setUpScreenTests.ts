@@ -23,3 +23,8 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // Queries finish on real I/O, at times that no test controls.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// FlashList finishes its layout in an animation frame, which no test controls either.
+const { requestAnimationFrame } = globalThis;
+globalThis.requestAnimationFrame = (callback) =>
+  requestAnimationFrame((time) => act(() => void callback(time)));
