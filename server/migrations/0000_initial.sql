@@ -104,7 +104,7 @@ CREATE TABLE "photos" (
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"content_hash" text NOT NULL,
-	"source_hash" text,
+	"source_hash" text NOT NULL,
 	"sort_index" integer NOT NULL,
 	"remote_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,

@@ -1,6 +1,7 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 
+import type { Dependencies } from '../dependencies.ts';
 import type { AppEnv } from './router.ts';
 
 /**
@@ -8,7 +9,8 @@ import type { AppEnv } from './router.ts';
  * the last TRUSTED_PROXY_COUNT entries are outside the client's control.
  */
 export function getClientAddress<Env extends AppEnv>(c: Context<Env>): string {
-  const proxyCount = c.get('dependencies').config.TRUSTED_PROXY_COUNT;
+  const { config } = c.get('dependencies') as Dependencies;
+  const proxyCount = config.TRUSTED_PROXY_COUNT;
   const forwardedAddresses = c.req.header('X-Forwarded-For')?.split(',') ?? [];
   const forwardedAddress = proxyCount > 0 ? forwardedAddresses.at(-proxyCount) : undefined;
   return forwardedAddress?.trim() ?? getConnInfo(c).remote.address ?? 'unknown';

@@ -111,7 +111,7 @@ export const photos = pgTable(
     width: integer('width').notNull(),
     height: integer('height').notNull(),
     contentHash: text('content_hash').notNull(),
-    sourceHash: text('source_hash'),
+    sourceHash: text('source_hash').notNull(),
     sortIndex: integer('sort_index').notNull(),
     /** Null until the file has been uploaded. */
     remoteKey: text('remote_key'),

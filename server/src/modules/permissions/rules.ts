@@ -56,12 +56,13 @@ export function canWritePhotoGroup(access: ContentAccess, groupName: string): bo
   return canEditContent(access) || (access.role === 'owner' && groupName === 'alignment');
 }
 
-/** Only the owner undoes the owner's deletion. */
+/** Only the author undoes the author's deletion, and only the owner the owner's. */
 export function canChangeVisitDeletion(
   access: ContentAccess,
   visit: { authorId: string; deletedBy: string | null },
 ): boolean {
-  return access.role === 'owner' || visit.deletedBy === null || visit.deletedBy === visit.authorId;
+  if (visit.deletedBy === null) return true;
+  return visit.deletedBy === visit.authorId ? access.isAuthor : access.role === 'owner';
 }
 
 /** Authors keep their own files until the purge. The public never gets the original's metadata. */

@@ -18,7 +18,7 @@ const fixedPhotoFields = {
   width: z.int32().min(1),
   height: z.int32().min(1),
   contentHash: sha256Schema,
-  sourceHash: sha256Schema.nullable(),
+  sourceHash: sha256Schema,
   sortIndex: z.int32().min(0),
 };
 

@@ -42,6 +42,10 @@ function createVisit(state: PushState, change: VisitChange): Rejection | null {
   const rejection = findParentRejection(state, parent.treeId);
   if (rejection) return rejection;
 
+  // A visit made after the deletion, on a device that had not heard of it, would be purged unseen.
+  const treeDeletion = state.trees.getRequired(parent.treeId).groups.deletion;
+  if (treeDeletion.deletedAt !== null && change.createdAt > treeDeletion.updatedAt) return DELETED;
+
   state.visits.set({
     ...change,
     authorId: state.userId,
@@ -61,7 +65,7 @@ function updateVisit(state: PushState, visit: VisitRecord, change: VisitChange):
   if (!Object.keys(newerGroups).every((name) => canWriteVisitGroup(access, name))) return FORBIDDEN;
   if (newerGroups.deletion && !canChangeVisitDeletion(access, visit)) {
     if (newerGroups.deletion.deletedAt === null) return FORBIDDEN;
-    // The owner's deletion stands; accepting the author's would let the author undo it.
+    // The first deletion stands; accepting the second would let its sender undo both.
     delete newerGroups.deletion;
   }
   if (isEmpty(newerGroups)) return null;

@@ -49,6 +49,15 @@ describe('a deleted tree', () => {
       expect(replica.get(id)).toBe('access_lost');
   });
 
+  it('refuses a visit that its owner made after the deletion', async () => {
+    const { tree, owner } = await createSharedTree(server);
+    await pushAccepted(owner, buildDeletion(tree));
+
+    expect(await pushChange(owner, { ...buildVisit(tree.id), createdAt: EDITED_AGAIN_AT })).toBe(
+      'deleted',
+    );
+  });
+
   it('is not restored by an edit', async () => {
     const { tree, owner } = await createSharedTree(server);
     await pushAccepted(owner, buildDeletion(tree));
@@ -141,6 +150,7 @@ describe("a keeper's deleted visit", () => {
     ['keeper', 'keeper', 'ok'],
     ['owner', 'owner', 'ok'],
     ['owner', 'keeper', 'forbidden'],
+    ['keeper', 'owner', 'forbidden'],
   ] as const)(
     'deleted by the %s and restored by the %s gives %s',
     async (deleter, restorer, expectedStatus) => {
