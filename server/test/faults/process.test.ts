@@ -90,7 +90,7 @@ describe('SIGKILL', () => {
 
     const retry = await uploadPhotoFile(user, photo.id, file);
 
-    expect([retry.status, await countStoredFiles(server, photo.id)]).toEqual([200, 3]);
+    expect([retry.status, await countStoredFiles(server, photo.id)]).toEqual([200, 4]);
   });
 });
 

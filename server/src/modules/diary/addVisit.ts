@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { photos, visits } from '../../db/schema/trees.ts';
+import { photos, visits, type PhotoRow } from '../../db/schema/trees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { uploadPhoto } from '../photos/service.ts';
 import type { PhotoChange, VisitChange } from '../sync/recordSchemas.ts';
@@ -24,15 +24,15 @@ function hashFile(file: Buffer): string {
 }
 
 /**
- * Returns the ids for the new records. An earlier attempt whose upload failed lends its own, so
- * that a retry completes it. A photo that the user has already added throws `DuplicatePhotoError`.
+ * Finds the user's own record of this file that still lacks its upload, from a failed attempt or
+ * from a phone. Throws `DuplicatePhotoError` when the user has added the photo in any other state.
  */
-async function reserveIds(
+async function findPendingPhoto(
   { db }: Dependencies,
   userId: string,
   treeId: string,
   hashes: { sourceHash: string; contentHash: string },
-): Promise<{ visitId: string; photoId: string }> {
+): Promise<PhotoRow | null> {
   const [match] = await db
     .select({ photo: photos })
     .from(photos)
@@ -46,10 +46,10 @@ async function reserveIds(
         isNull(photos.deletedAt),
       ),
     );
-  if (!match) return { visitId: randomUUID(), photoId: randomUUID() };
+  if (!match) return null;
 
-  const { id, visitId, remoteKey, contentHash } = match.photo;
-  if (remoteKey === null && contentHash === hashes.contentHash) return { visitId, photoId: id };
+  const { photo } = match;
+  if (photo.remoteKey === null && photo.contentHash === hashes.contentHash) return photo;
   throw new DuplicatePhotoError();
 }
 
@@ -68,28 +68,29 @@ export async function addVisit(
   const { jpeg, width, height } = await preparePhoto(file);
   const { time: captureTime, location } = readCaptureTags(file);
   const hashes = { sourceHash: hashFile(file), contentHash: hashFile(jpeg) };
-  const { visitId, photoId } = await reserveIds(dependencies, userId, treeId, hashes);
+  const pendingPhoto = await findPendingPhoto(dependencies, userId, treeId, hashes);
 
   const now = dependencies.clock.now();
   const updatedAt = now.toISOString();
   const deletion = { updatedAt, deletedAt: null };
+  const capture = {
+    updatedAt,
+    ...resolveVisitTime({ ...timeSources, captureTime, now }),
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
+    headingDeg: null,
+    pitchDeg: null,
+  };
+  const visitId = pendingPhoto?.visitId ?? randomUUID();
+  const photoId = pendingPhoto?.id ?? randomUUID();
   const visit: VisitChange = {
     entity: 'visit',
     id: visitId,
     createdAt: updatedAt,
-    groups: {
-      parent: { updatedAt, treeId },
-      capture: {
-        updatedAt,
-        ...resolveVisitTime({ ...timeSources, captureTime, now }),
-        lat: location?.lat ?? null,
-        lng: location?.lng ?? null,
-        headingDeg: null,
-        pitchDeg: null,
-      },
-      note: { updatedAt, note },
-      deletion,
-    },
+    // An existing visit keeps whatever the form left empty.
+    groups: pendingPhoto
+      ? { ...(timeSources.chosenDay && { capture }), ...(note && { note: { updatedAt, note } }) }
+      : { parent: { updatedAt, treeId }, capture, note: { updatedAt, note }, deletion },
   };
   const photo: PhotoChange = {
     entity: 'photo',
@@ -103,6 +104,6 @@ export async function addVisit(
     groups: { alignment: { updatedAt, alignment: null }, deletion },
   };
 
-  await pushOwnChanges(dependencies, userId, [visit, photo]);
+  await pushOwnChanges(dependencies, userId, pendingPhoto ? [visit] : [visit, photo]);
   await uploadPhoto(dependencies, userId, photoId, jpeg);
 }

@@ -5,9 +5,10 @@ import { ApiError } from '../../http/errors.ts';
 
 export const MAX_PHOTO_BYTES = 50 * 1024 * 1024;
 
+/** The long edge of each resized variant. */
+export const VARIANT_SIZES_PX = { thumbnail: 512, medium: 1280, display: 2048 };
+
 const MAX_MEGAPIXELS = 250;
-const DISPLAY_SIZE_PX = 2048;
-const THUMBNAIL_SIZE_PX = 512;
 const AVATAR_SIZE_PX = 256;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const JPEG_OPTIONS = { quality: 82 };
@@ -37,25 +38,27 @@ async function openJpeg(jpeg: Uint8Array): Promise<Sharp> {
   return image;
 }
 
-/** Decodes `jpeg` once, at display size, and encodes both variants from those pixels. */
-export function renderVariants(jpeg: Uint8Array): Promise<{ display: Buffer; thumbnail: Buffer }> {
+/** Decodes `jpeg` once, at display size, and encodes every variant from those pixels. */
+export function renderVariants(
+  jpeg: Uint8Array,
+): Promise<Record<keyof typeof VARIANT_SIZES_PX, Buffer>> {
   return limitDecoding(async () => {
     const image = await openJpeg(jpeg);
     const { data, info } = await image
-      .resize(DISPLAY_SIZE_PX, DISPLAY_SIZE_PX, FIT_INSIDE)
+      .resize(VARIANT_SIZES_PX.display, VARIANT_SIZES_PX.display, FIT_INSIDE)
       .raw()
       .toBuffer({ resolveWithObject: true })
       .catch(throwInvalidImage);
 
     const raw = { width: info.width, height: info.height, channels: info.channels };
-    const [display, thumbnail] = await Promise.all([
-      sharp(data, { raw }).jpeg(JPEG_OPTIONS).toBuffer(),
-      sharp(data, { raw })
-        .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, FIT_INSIDE)
-        .jpeg(JPEG_OPTIONS)
-        .toBuffer(),
+    const encodeJpeg = (sizePx: number): Promise<Buffer> =>
+      sharp(data, { raw }).resize(sizePx, sizePx, FIT_INSIDE).jpeg(JPEG_OPTIONS).toBuffer();
+    const [display, medium, thumbnail] = await Promise.all([
+      encodeJpeg(VARIANT_SIZES_PX.display),
+      encodeJpeg(VARIANT_SIZES_PX.medium),
+      encodeJpeg(VARIANT_SIZES_PX.thumbnail),
     ]);
-    return { display, thumbnail };
+    return { display, medium, thumbnail };
   });
 }
 

@@ -46,6 +46,7 @@ describe('an upload', () => {
   it.each([
     ['display', 1536, 2048],
     ['thumbnail', 384, 512],
+    ['medium', 960, 1280],
   ])('has an upright %s of %i × %i px', async (variant, width, height) => {
     const file = await sharp(await createJpeg(3000, 2250))
       .withMetadata({ orientation: 6 })
@@ -58,7 +59,7 @@ describe('an upload', () => {
     });
   });
 
-  it.each(['display', 'thumbnail'])('has a %s without metadata', async (variant) => {
+  it.each(['display', 'medium', 'thumbnail'])('has a %s without metadata', async (variant) => {
     const { user, photo } = await upload(await createJpeg());
 
     const { exif, xmp, iptc, format } = await sharp(

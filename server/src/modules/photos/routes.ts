@@ -61,7 +61,7 @@ photoRoutes.openapi(
     method: 'get',
     path: '/photos/{id}/{variant}',
     operationId: 'downloadPhoto',
-    summary: 'Download a photo at 512 px, at 2048 px or as uploaded',
+    summary: 'Download a photo at 512, 1280 or 2048 px, or as uploaded',
     security: OPTIONAL_BEARER_SECURITY,
     middleware: [identifyViewer] as const,
     request: { params: downloadParamsSchema },

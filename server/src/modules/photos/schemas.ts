@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 
 import { idSchema } from '../../http/fieldSchemas.ts';
 
-export const PHOTO_VARIANTS = ['thumbnail', 'display', 'original'] as const;
+export const PHOTO_VARIANTS = ['thumbnail', 'medium', 'display', 'original'] as const;
 
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 

@@ -28,7 +28,7 @@ describe.each(['tree', 'visit', 'photo'] as const)('a deleted %s', (entity) => {
 
     await purgeAfter(30 * DAY_MS - 1);
 
-    expect(await countStoredFiles(server, photo.id)).toBe(3);
+    expect(await countStoredFiles(server, photo.id)).toBe(4);
   });
 
   it('loses its files after 30 days', async () => {
@@ -54,7 +54,7 @@ describe.each(['tree', 'visit', 'photo'] as const)('a deleted %s', (entity) => {
 
     await purgeAfter(30 * DAY_MS);
 
-    expect(await countStoredFiles(server, records.photo.id)).toBe(3);
+    expect(await countStoredFiles(server, records.photo.id)).toBe(4);
   });
 });
 

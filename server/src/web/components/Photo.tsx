@@ -1,14 +1,12 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 
+import { VARIANT_SIZES_PX } from '../../modules/photos/images.ts';
 import { formatPhotoUrl } from '../../modules/photos/keys.ts';
 import type { StoryPhoto } from '../../modules/stories/schemas.ts';
 
 export type PagePhoto = Pick<StoryPhoto, 'id' | 'width' | 'height' | 'alignment'>;
 
-const VARIANT_LONG_EDGES_PX = [
-  ['thumbnail', 512],
-  ['display', 2048],
-] as const;
+const VARIANTS = ['thumbnail', 'medium', 'display'] as const;
 
 /** The box that a photo fills, from which the browser picks a variant. */
 export interface PhotoBox {
@@ -26,8 +24,8 @@ interface PhotoProps {
 }
 
 function formatSourceSet({ id, width, height }: PagePhoto): string {
-  return VARIANT_LONG_EDGES_PX.map(([variant, longEdgePx]) => {
-    const variantWidth = Math.ceil((longEdgePx * width) / Math.max(width, height));
+  return VARIANTS.map((variant) => {
+    const variantWidth = Math.ceil((VARIANT_SIZES_PX[variant] * width) / Math.max(width, height));
     return `${formatPhotoUrl(id, variant)} ${variantWidth}w`;
   }).join(', ');
 }
@@ -36,7 +34,10 @@ function formatSourceSet({ id, width, height }: PagePhoto): string {
 function formatSizes({ width, height }: PagePhoto, box: PhotoBox): string {
   const zoom = Math.max(1, width / height / box.aspectRatio);
   const desktopWidthPx = Math.round(box.desktopWidthPx * zoom);
-  return `(min-width: 600px) ${desktopWidthPx}px, ${Math.round(box.phoneWidthVw * zoom)}vw`;
+  const phoneWidthVw = Math.round(box.phoneWidthVw * zoom);
+  // A 3x screen gets the file for 2x, which looks the same at under half the bytes.
+  const denseWidthVw = Math.round((phoneWidthVw * 2) / 3);
+  return `(min-width: 600px) ${desktopWidthPx}px, (min-resolution: 2.5x) ${denseWidthVw}vw, ${phoneWidthVw}vw`;
 }
 
 export function Photo({ photo, alt, box, isEager }: PhotoProps): JSX.Element {

@@ -2,9 +2,10 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
 import { TestBrowser } from '../../../test/browser.ts';
+import { buildPhoto, buildVisit } from '../../../test/changes.ts';
 import { createJpeg } from '../../../test/jpeg.ts';
 import { createSharedTree } from '../../../test/scenarios.ts';
-import { pull } from '../../../test/syncClient.ts';
+import { pull, pushAccepted } from '../../../test/syncClient.ts';
 import { createTestServer } from '../../../test/testServer.ts';
 import { ApiError } from '../../http/errors.ts';
 
@@ -30,6 +31,7 @@ async function openForm() {
   const browser = new TestBrowser(server, keeper);
   return {
     url,
+    tree,
     owner,
     keeper,
     submit: (bytes: Buffer, fields = {}) =>
@@ -171,6 +173,19 @@ it('completes the same visit on a retry after a storage failure', async () => {
 
   expect(await pullRecords()).toMatchObject({
     visits: [{}],
+    photos: [{ remoteKey: expect.any(String) }],
+  });
+});
+
+it('keeps the note and heading of a visit whose upload the phone still owes', async () => {
+  const { submit, pullRecords, keeper, tree } = await openForm();
+  const visit = buildVisit(tree.id, { note: 'From the phone', headingDeg: 90 });
+  await pushAccepted(keeper, visit, buildPhoto(visit.id, untaggedJpeg));
+
+  await submit(untaggedJpeg);
+
+  expect(await pullRecords()).toMatchObject({
+    visits: [{ groups: { note: { note: 'From the phone' }, capture: { headingDeg: 90 } } }],
     photos: [{ remoteKey: expect.any(String) }],
   });
 });

@@ -126,7 +126,7 @@ it('describes the story and its latest photo in the link preview', async () => {
   const { html } = await anonymous.get(path);
 
   expect(html).toContain('"og:description" content="Quercus robur · 1 visit since 2025"');
-  expect(html).toContain(`"og:image" content="http://localhost:3000/photos/${photo.id}/display"`);
+  expect(html).toContain(`"og:image" content="http://localhost:3000/photos/${photo.id}/medium"`);
 });
 
 it("shows the photographer's day, not the UTC day", async () => {

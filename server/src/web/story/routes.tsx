@@ -8,6 +8,7 @@ import {
   unfollowStory,
 } from '../../modules/follows/service.ts';
 import { likeStory, unlikeStory } from '../../modules/likes/service.ts';
+import { formatPhotoUrl } from '../../modules/photos/keys.ts';
 import type { Story } from '../../modules/stories/schemas.ts';
 import { getStory, listStoryVisits } from '../../modules/stories/service.ts';
 import { readCompareSelection } from '../compare/Compare.tsx';
@@ -24,6 +25,7 @@ type Action = (dependencies: Dependencies, userId: string, targetId: string) => 
 
 function buildLinkPreview(story: Story): LinkPreview {
   const { memorial, species, oldestVisit, visitCount, visits } = story;
+  const cover = visits[0]?.photos[0];
   const parts = [
     memorial && `In memory of ${memorial.personName}`,
     species,
@@ -31,7 +33,7 @@ function buildLinkPreview(story: Story): LinkPreview {
   ];
   return {
     description: parts.filter(Boolean).join(' · ') || 'A tree’s story on Leafback',
-    imageUrl: visits[0]?.photos[0]?.displayUrl ?? null,
+    imageUrl: cover ? formatPhotoUrl(cover.id, 'medium') : null,
   };
 }
 
