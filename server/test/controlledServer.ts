@@ -19,6 +19,7 @@ import { runPurge } from '../src/modules/purge/service.ts';
 import { addMilliseconds, DAY_MS } from '../src/time.ts';
 import { createAccount } from './accounts.ts';
 import { generateDatabaseUrl } from './database.ts';
+import { startReplica, type Replica } from './replica.ts';
 
 const databaseUrl = generateDatabaseUrl();
 const backupUrl = generateDatabaseUrl();
@@ -34,6 +35,7 @@ await migrateDatabase(databaseUrl);
 
 let dependencies = createDependencies(config);
 let app = createApp(dependencies);
+let replica: Replica | undefined;
 
 /** PostgreSQL copies or drops a database only while nothing is connected to it. */
 async function runDisconnected(runOperation: () => Promise<void>) {
@@ -56,6 +58,11 @@ const commands: Record<string, (...parameters: string[]) => Promise<unknown>> = 
     runPurge({ ...dependencies, clock: { now: () => addMilliseconds(new Date(), 31 * DAY_MS) } }),
   backUpDatabase: () => runDisconnected(() => copyDatabase(databaseUrl, backupUrl)),
   restoreDatabase: () => runDisconnected(() => copyDatabase(backupUrl, databaseUrl)),
+  async startReplica() {
+    replica = await startReplica(dependencies);
+    return replica.url;
+  },
+  killReplicaDuringWrite: async () => replica?.killDuringWrite(),
   listFiles: () => readdir(config.PHOTO_DIRECTORY, { recursive: true }),
   async selectAllRows() {
     for (const table of ['trees', 'visits', 'photos']) {

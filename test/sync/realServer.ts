@@ -39,6 +39,9 @@ export async function startRealServer() {
     purgeDeletions: () => runCommand('purgeDeletions'),
     backUpDatabase: () => runCommand('backUpDatabase'),
     restoreDatabase: () => runCommand('restoreDatabase'),
+    /** Starts a second server process on the same data, and returns its URL. */
+    startReplica: () => runCommand<string>('startReplica'),
+    killReplicaDuringWrite: () => runCommand('killReplicaDuringWrite'),
     listFiles: () => runCommand<string[]>('listFiles'),
     /** Reads all trees, visits and photos with plain SELECTs, and discards them. */
     selectAllRows: () => runCommand('selectAllRows'),

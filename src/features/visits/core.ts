@@ -1,9 +1,9 @@
 export { noteSchema } from './schema';
 export * from './services/drafts';
-export { insertVisit } from './services/insertVisit';
+export { insertVisit, requireLiveTree } from './services/insertVisit';
 export { listTimelineVisits, type TimelineVisit } from './services/timeline';
 export { listVisitCovers, type VisitCover } from './services/visitCovers';
-export { deleteVisit, moveVisit, updateVisit } from './services/visitMutations';
+export { deleteVisit, deleteVisitPhoto, moveVisit, updateVisit } from './services/visitMutations';
 export { countVisitsByOtherAuthors, listVisitDays } from './services/visitStatistics';
 export { groupPhotosByDay, type VisitPhotos } from './utils/groupPhotosByDay';
 export { buildGrowthRings } from './utils/growthRings';

@@ -1,5 +1,9 @@
-import type { RecordWriter } from '@/lib/db';
+import { and, eq } from 'drizzle-orm';
+
+import { isLiveTree, type RecordWriter, trees } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
+import { visitStrings } from '@/shared/constants/strings/visits';
+import { UserFacingError } from '@/shared/utils/errors';
 
 import type { VisitPhotos } from '../utils/groupPhotosByDay';
 
@@ -7,6 +11,14 @@ export interface NewVisit {
   treeId: string;
   photos: VisitPhotos;
   note: string;
+}
+
+/** A sync can remove a tree while photos are being added, and they would vanish with it. */
+export async function requireLiveTree({ tx }: RecordWriter, treeId: string): Promise<void> {
+  const isTarget = and(eq(trees.id, treeId), isLiveTree);
+  if ((await tx.select({ id: trees.id }).from(trees).where(isTarget).get()) === undefined) {
+    throw new UserFacingError(visitStrings.treeGone);
+  }
 }
 
 /** Inserts a visit with the date, place and direction of its cover, and returns its id. */

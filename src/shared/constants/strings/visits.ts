@@ -2,6 +2,7 @@ import { formatCount, formatNumber } from '../../utils/formatNumber';
 
 export const visitStrings = {
   unknownAuthor: 'A keeper',
+  treeGone: 'This tree is no longer in your diary.',
   estimated: 'Estimated',
   openPhoto: (date: string, position: number, count: number): string =>
     count === 1 ? `Open photo from ${date}` : `Open photo ${position} of ${count} from ${date}`,
