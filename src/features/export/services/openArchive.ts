@@ -19,7 +19,7 @@ import { listZipEntries, readZipEntry, startsWithZipHeader, type ZipEntry } from
 
 /** Enough for 80,000 visits. */
 const MAX_MANIFEST_BYTES = 100_000_000;
-/** A HEIC photo within the import limit can exceed it as a JPEG. */
+/** A photo that was added and converted on the web can exceed the import limit. */
 const MAX_ARCHIVED_PHOTO_BYTES = 4 * MAX_PHOTO_BYTES;
 
 export interface Archive {

@@ -1,6 +1,6 @@
 import { and, between, eq, isNull, max } from 'drizzle-orm';
 
-import { groupPhotosByDay, insertVisit } from '@/features/visits/core';
+import { groupPhotosByDay, insertVisit, requireLiveTree } from '@/features/visits/core';
 import { type CapturedPhoto, photos, type RecordWriter, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { getLocalDay } from '@/shared/utils/localTime';
@@ -12,6 +12,7 @@ export async function addPhotosToTree(
   treeId: string,
   capturedPhotos: CapturedPhoto[],
 ): Promise<void> {
+  await requireLiveTree(writer, treeId);
   for (const dayPhotos of groupPhotosByDay(capturedPhotos)) {
     const day = getLocalDay(dayPhotos[0].capture.takenAtLocal);
     const visit = await writer.tx

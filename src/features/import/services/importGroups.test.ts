@@ -216,3 +216,19 @@ describe('interruptions', () => {
     );
   });
 });
+
+it('stops when the tree is deleted during the import', async () => {
+  const diary = await createTestDiary();
+  const [firstPath, ...otherPaths] = writePhotos(2);
+  const { treeIds } = await importFiles(diary, [firstPath!]);
+  const scan = (await scanPhotos(diary, otherPaths.map(buildImportSource)))!;
+  const groups = groupPhotosByPlace(scan.photos, await listExistingTrees(diary));
+  await deleteTree(diary, treeIds[0]!);
+
+  const result = await importGroups(diary, groups);
+
+  expect(result).toMatchObject({
+    addedCount: 0,
+    error: { message: expect.stringContaining('no longer in your diary') },
+  });
+});

@@ -168,3 +168,16 @@ it('finds a photo after the document directory has moved', async () => {
   const movedFiles = diary.platform.fileSystem.getDocumentStore('moved');
   expect(await movedFiles.readBytes(file.localPath)).toEqual(readFixture('south-west.jpg'));
 });
+
+it('refuses a photo whose conversion exceeds the limit, because it could not be backed up', async () => {
+  const diary = await createTestDiary();
+  const uri = toFileUri(writeTemporaryFile('converted.jpg', new Uint8Array(50_000_001)));
+  jest
+    .spyOn(diary.platform.imageProcessor, 'renderJpeg')
+    .mockResolvedValueOnce({ uri, sourceSize: { width: 10_000, height: 10_000 } });
+
+  const storing = storeFile(diary, getFixturePath('tagged.png'));
+
+  await expect(storing).rejects.toMatchObject({ problem: 'tooManyBytes' });
+  expect(await diary.files.listFiles('photos')).toEqual([]);
+});

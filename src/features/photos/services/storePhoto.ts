@@ -1,5 +1,6 @@
 import type { CapturedPhoto } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
+import { MAX_PHOTO_BYTES } from '@/shared/constants/limits';
 
 import type { PhotoSource } from '../schema';
 import { isJpeg } from '../utils/jpegSegments';
@@ -25,6 +26,10 @@ async function storeOriginal(
     return sourceHash;
   }
   await storeRenderedJpeg(diary, { uri: sourceUri, pixelCount }, localPath, CONVERSION_OPTIONS);
+  // The server would refuse it, so it could never be backed up.
+  if (((await diary.files.getByteCount(localPath)) ?? 0) > MAX_PHOTO_BYTES) {
+    throw new PhotoError('tooManyBytes');
+  }
   return diary.platform.crypto.computeSha256(await diary.files.readBytes(localPath));
 }
 

@@ -1,6 +1,8 @@
 import { createTestDiary, createTestPhoto } from '@test/factories';
 
-import { changeDraftDay, createDraft, discardDraft, getDraft } from './drafts';
+import { writeRecords } from '@/lib/diary';
+
+import { changeDraftDay, commitDraft, createDraft, discardDraft, getDraft } from './drafts';
 
 it('changes and confirms the date of one day’s photos only', async () => {
   const diary = await createTestDiary();
@@ -26,4 +28,17 @@ it('deletes the photo files of a discarded draft', async () => {
   await discardDraft(diary, draftId);
 
   expect(await diary.files.getByteCount(photo.file.localPath)).toBeNull();
+});
+
+it('keeps the draft when a sync has removed its tree', async () => {
+  const diary = await createTestDiary();
+  const treeId = 'removed-tree';
+  const draftId = await createDraft(diary, { treeId, photos: [await createTestPhoto(diary)] });
+
+  const commit = writeRecords(diary, (writer) =>
+    commitDraft(diary, writer, { draftId, treeId, note: '' }),
+  );
+
+  await expect(commit).rejects.toThrow('no longer in your diary');
+  expect(await getDraft(diary, draftId)).not.toBeNull();
 });

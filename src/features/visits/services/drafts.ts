@@ -5,7 +5,7 @@ import type { Diary } from '@/lib/diary';
 import { getLocalDay, replaceLocalDay, resolveCaptureTime } from '@/shared/utils/localTime';
 
 import { groupPhotosByDay } from '../utils/groupPhotosByDay';
-import { insertVisit } from './insertVisit';
+import { insertVisit, requireLiveTree } from './insertVisit';
 
 export async function createDraft(
   diary: Diary,
@@ -74,6 +74,7 @@ export async function commitDraft(
   writer: RecordWriter,
   { draftId, treeId, note }: { draftId: string; treeId: string; note: string },
 ): Promise<void> {
+  await requireLiveTree(writer, treeId);
   const [draft] = await writer.tx.delete(drafts).where(eq(drafts.id, draftId)).returning();
   if (draft === undefined) {
     throw new Error(`Cannot commit draft ${draftId}: no such row`);

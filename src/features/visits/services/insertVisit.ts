@@ -1,6 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-
-import { isLiveTree, type RecordWriter, trees } from '@/lib/db';
+import { type RecordWriter, selectLiveTree } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { UserFacingError } from '@/shared/utils/errors';
@@ -15,8 +13,7 @@ export interface NewVisit {
 
 /** A sync can remove a tree while photos are being added, and they would vanish with it. */
 export async function requireLiveTree({ tx }: RecordWriter, treeId: string): Promise<void> {
-  const isTarget = and(eq(trees.id, treeId), isLiveTree);
-  if ((await tx.select({ id: trees.id }).from(trees).where(isTarget).get()) === undefined) {
+  if ((await selectLiveTree(tx, treeId)) === undefined) {
     throw new UserFacingError(visitStrings.treeGone);
   }
 }

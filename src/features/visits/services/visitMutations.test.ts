@@ -110,7 +110,9 @@ describe('moveVisit', () => {
     const { owner, treeId } = await createSharedTree();
     const { visitId } = await createTestVisit(owner, treeId);
 
-    await expect(moveVisit(owner, { visitId, treeId: 'other' })).rejects.toThrow('unknown');
+    await expect(moveVisit(owner, { visitId, treeId: 'other' })).rejects.toThrow(
+      'no longer in your diary',
+    );
   });
 
   it('rejects a move of another author’s visit', async () => {

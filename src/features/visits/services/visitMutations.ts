@@ -5,7 +5,6 @@ import {
   isLiveTree,
   photos,
   type RecordWriter,
-  selectLiveTree,
   type Tree,
   trees,
   type Visit,
@@ -16,6 +15,7 @@ import { resolveCaptureTime } from '@/shared/utils/localTime';
 
 import { visitFormSchema, type VisitFormValues } from '../schema';
 import { canDeleteVisit, canEditVisit } from '../utils/visitPermissions';
+import { requireLiveTree } from './insertVisit';
 
 async function requireLiveVisit(
   { tx }: RecordWriter,
@@ -106,9 +106,7 @@ export function moveVisit(
   return writeRecords(diary, async (writer) => {
     await requireOwnVisit(diary, writer, visitId);
     // The diary holds only trees that its user owns or keeps, so any live tree qualifies.
-    if ((await selectLiveTree(writer.tx, treeId)) === undefined) {
-      throw new Error(`Cannot move visit ${visitId}: tree ${treeId} is unknown or deleted`);
-    }
+    await requireLiveTree(writer, treeId);
     await writer.update('visit', visitId, { treeId });
     const visitPhotos = await writer.tx
       .select({ id: photos.id })
