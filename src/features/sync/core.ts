@@ -1,8 +1,8 @@
 export type { BackupSummary } from './services/backupSummary';
-export { copyPhotoFiles } from './services/copyPhotoFiles';
+export { copyPhotoFiles, filterStoredPhotos } from './services/copyPhotoFiles';
 export { deleteRecordsPermanently } from './services/deleteRecords';
 export { downloadMissingOriginals } from './services/downloadMissingOriginals';
-export { enqueueRequest } from './services/queuedRequests';
+export { enqueueRequest, getMembershipUrl } from './services/queuedRequests';
 export { waitForSyncStep } from './services/runSyncStep';
 export { refreshDiary, syncDiary, syncDiaryRecords, syncStatusStore } from './services/syncDiary';
 export { runBackgroundSync } from './services/syncTriggers';

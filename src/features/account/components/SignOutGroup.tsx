@@ -11,10 +11,11 @@ import { signOut } from '../services/signOut';
 
 const strings = accountStrings.leave;
 
-function describeUnsyncedItems({ localOnlyPhotoCount, pendingChangeCount }: BackupSummary): string {
-  return localOnlyPhotoCount + pendingChangeCount === 0
+function describeUnsyncedItems(summary: BackupSummary): string {
+  const photoCount = summary.localOnlyPhotoCount + summary.unsavedPhotoCount;
+  return photoCount + summary.pendingChangeCount === 0
     ? strings.allBackedUp
-    : strings.notBackedUp(localOnlyPhotoCount, pendingChangeCount);
+    : strings.notBackedUp(photoCount, summary.pendingChangeCount);
 }
 
 export function SignOutGroup(): ReactElement {

@@ -1,7 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 
 import { callApi } from '@/features/session/core';
-import { enqueueRequest, refreshDiary, syncDiaryRecords } from '@/features/sync/core';
+import {
+  enqueueRequest,
+  getMembershipUrl,
+  refreshDiary,
+  syncDiaryRecords,
+} from '@/features/sync/core';
 import { deleteTreeInvites } from '@/features/trees/core';
 import type { ApiClient } from '@/lib/api';
 import { memberships, queuedRequests } from '@/lib/db';
@@ -61,8 +66,4 @@ export function setHiddenFromPublic(
 export async function isOptOutQueued({ database }: Diary, treeId: string): Promise<boolean> {
   const isOptOut = eq(queuedRequests.url, getMembershipUrl(treeId));
   return (await database.read.select().from(queuedRequests).where(isOptOut).get()) !== undefined;
-}
-
-function getMembershipUrl(treeId: string): string {
-  return `/trees/${treeId}/membership`;
 }

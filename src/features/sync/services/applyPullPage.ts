@@ -40,11 +40,15 @@ async function mergeRecords<E extends Entity>(
   return records.map((record) => mergeRecord<E>(record, localRows.get(record.id)));
 }
 
-/** A server that was restored from a backup can lack a file that it had acknowledged. */
+/**
+ * A server that was restored from a backup can lack a file that it had acknowledged. A refused
+ * upload gets another attempt, because its record is sent again when the user's access changes.
+ */
 function updateUploadState(photo: Photo): void {
+  const wasRefused = photo.uploadState === 'failed' && photo.nextUploadAt === null;
   if (photo.remoteKey !== null) {
     photo.uploadState = 'done';
-  } else if (photo.uploadState === 'done') {
+  } else if (photo.uploadState === 'done' || wasRefused) {
     photo.uploadState = 'pending';
   }
 }

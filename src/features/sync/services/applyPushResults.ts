@@ -39,19 +39,33 @@ async function clearMarkers(tx: Transaction, pushedRows: PushedRow[]): Promise<v
   }
 }
 
+/** The photo stays on this device with a lasting error, unless a pull brings its record. */
+async function markPhotoUnsendable(tx: Transaction, photoId: string): Promise<void> {
+  await tx
+    .update(photos)
+    .set({ remoteKey: null, uploadState: 'failed', nextUploadAt: null })
+    .where(eq(photos.id, photoId));
+}
+
 /** The server re-emits every pushed id, so the next pull restores or removes the row. */
-async function rejectRow(tx: Transaction, { entity, row }: PushedRow): Promise<void> {
+async function rejectRow(
+  tx: Transaction,
+  { entity, row }: PushedRow,
+  status: ApiSchemas['PushStatus'] | undefined,
+): Promise<void> {
   const [currentRow = row] = await selectRows(tx, entity, [row.id]);
   const table = ENTITY_TABLES[entity];
-  await tx.update(table).set({ pendingGroups: null }).where(eq(table.id, row.id));
+  // An edit that arrives after the purge, such as an offline restore, leaves the only copy here.
+  const isOnServer = row.isOnServer && status !== 'deleted';
+  await tx.update(table).set({ pendingGroups: null, isOnServer }).where(eq(table.id, row.id));
 
-  if (row.isOnServer) {
+  if (entity === 'photo') {
+    // A new photo and a restored one have this group pending; an aligned one does not.
+    if (!isOnServer && currentRow.pendingGroups?.includes('deletion')) {
+      await markPhotoUnsendable(tx, row.id);
+    }
+  } else if (row.isOnServer) {
     await saveRejectedText(tx, currentRow);
-  } else if (entity === 'photo') {
-    await tx
-      .update(photos)
-      .set({ uploadState: 'failed', nextUploadAt: null })
-      .where(eq(photos.id, row.id));
   } else {
     await tx
       .insert(pendingRemovals)
@@ -93,7 +107,7 @@ export async function applyPushResults(
     } else if (status === 'clock_skew') {
       await clampTimestamps(tx, pushed, serverTime);
     } else if (!hasClockSkew) {
-      await rejectRow(tx, pushed);
+      await rejectRow(tx, pushed, status);
     }
   }
   await clearMarkers(tx, acceptedRows);

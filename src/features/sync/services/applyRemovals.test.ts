@@ -1,9 +1,11 @@
-import { createTestVisit } from '@test/factories';
+import { createTestTree, createTestVisit } from '@test/factories';
 import { createDevice, createSharedTree, createSyncedPair } from '@test/sync/devices';
 import { setUpRealServer } from '@test/sync/setUpRealServer';
 
 import { getTreeSummary } from '@/features/trees/core';
+import { deleteVisit } from '@/features/visits/core';
 
+import { getBackupSummary } from './backupSummary';
 import { discardDetachedTree, keepDetachedTree, listDetachedTrees } from './detachedTrees';
 
 const DELETED_AT = '2026-12-01T00:00:00.000Z';
@@ -110,4 +112,100 @@ it('keeps a refused visit apart from its tree', async () => {
 
   expect(await getTreeSummary(first.diary, treeId)).toMatchObject({ visitCount: 1 });
   expect(await listDetachedTrees(first.diary)).toMatchObject([{ visitCount: 1 }]);
+});
+
+it('keeps a tree that was restored offline and purged before the next sync', async () => {
+  const { first, treeId } = await createSyncedPair(server);
+  await first.update('tree', treeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  await first.update('tree', treeId, { deletedAt: null });
+  await server.purgeDeletions();
+
+  await first.sync();
+
+  expect(await listDetachedTrees(first.diary)).toMatchObject([{ visitCount: 1 }]);
+  expect(await first.diary.files.listFiles('photos')).toHaveLength(1);
+});
+
+it('keeps a visit that was restored offline and purged before the next sync', async () => {
+  const { first, visitId } = await createSyncedPair(server);
+  await deleteVisit(first.diary, visitId);
+  await first.sync();
+  await first.update('visit', visitId, { deletedAt: null, deletedBy: null });
+  await server.purgeDeletions();
+
+  await first.sync();
+
+  expect(await listDetachedTrees(first.diary)).toMatchObject([{ visitCount: 1 }]);
+});
+
+it('keeps a photo that was restored offline and purged before the next sync', async () => {
+  const { first, photoId } = await createSyncedPair(server);
+  await first.update('photo', photoId, { deletedAt: DELETED_AT });
+  await first.sync();
+  await first.update('photo', photoId, { deletedAt: null });
+  await server.purgeDeletions();
+
+  await first.sync();
+
+  expect(await first.diary.files.listFiles('photos')).toHaveLength(1);
+  expect(await getBackupSummary(first.diary)).toMatchObject({ unsendablePhotoCount: 1 });
+});
+
+it('keeps a visit that an offline device moved out of a purged tree', async () => {
+  const { first, second, treeId, visitId } = await createSyncedPair(server);
+  await second.update('visit', visitId, { treeId: await createTestTree(second.diary) });
+  await first.update('tree', treeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  await server.purgeDeletions();
+
+  await second.sync();
+
+  expect(await readNotes(second)).toEqual(['First leaves']);
+});
+
+async function purgeKeeperVisit(deleter: 'owner' | 'keeper') {
+  const devices = await createSharedTree(server);
+  const { owner, keeper, treeId } = devices;
+  const { visitId } = await createTestVisit(keeper.diary, treeId, { note: 'By the keeper' });
+  await keeper.sync();
+  await owner.sync();
+  await deleteVisit(devices[deleter].diary, visitId);
+  await owner.sync();
+  await keeper.sync();
+  await server.purgeDeletions();
+  await keeper.sync();
+  return keeper;
+}
+
+it("offers a keeper their visit when the owner's deletion of it is purged", async () => {
+  const keeper = await purgeKeeperVisit('owner');
+
+  expect(await listDetachedTrees(keeper.diary)).toMatchObject([{ visitCount: 1 }]);
+  expect(await keeper.diary.files.listFiles('photos')).toHaveLength(1);
+});
+
+it("removes a keeper's visit when their own deletion of it is purged", async () => {
+  const keeper = await purgeKeeperVisit('keeper');
+
+  expect(await keeper.readVisits()).toEqual([]);
+});
+
+it('counts the uploaded photos of a detached tree as outside the backup', async () => {
+  const { keeper } = await createRemovedKeeper();
+
+  expect(await getBackupSummary(keeper.diary)).toMatchObject({
+    localOnlyPhotoCount: 1,
+    unsavedPhotoCount: 1,
+  });
+});
+
+it('downloads a file that has gone missing before it keeps a detached tree', async () => {
+  const { keeper, treeId } = await createRemovedKeeper();
+  const photo = (await keeper.readPhotos()).find(({ remoteKey }) => remoteKey !== null);
+  await keeper.diary.files.delete(photo.localPath);
+
+  await keepDetachedTree(keeper.diary, treeId);
+
+  expect(await keeper.diary.files.listFiles('photos')).toHaveLength(2);
 });

@@ -21,18 +21,30 @@ interface RemovedVisit {
   visit: Visit;
   tree: Tree | null;
   isPurged: boolean;
-  /** The server never received one of its photos, or its latest edit. */
-  hasLocalContent: boolean;
+  hasLocalOnlyPhoto: boolean;
+}
+
+/** The server never received, or refused, the row's latest state. */
+function isUnacknowledged(row: Tree | Visit): boolean {
+  return row.pendingGroups !== null || !row.isOnServer;
 }
 
 /** The user's own visits outlive a removal, except those that the user deleted. */
 function shouldKeepVisit(removed: RemovedVisit, userId: string): boolean {
-  const { visit, tree, isPurged, hasLocalContent } = removed;
-  if (visit.authorId !== userId || visit.deletedAt !== null || tree === null) {
+  const { visit, tree, isPurged, hasLocalOnlyPhoto } = removed;
+  if (visit.authorId !== userId || tree === null) {
     return false;
   }
-  const wasDeletedByUser = isPurged && tree.ownerId === userId;
-  return !wasDeletedByUser || (hasLocalContent && tree.deletedAt === null);
+  const isOwnTree = tree.ownerId === userId;
+  if (isPurged && isOwnTree && tree.deletedAt !== null) {
+    return false;
+  }
+  if (visit.deletedAt !== null) {
+    return visit.deletedBy !== null && visit.deletedBy !== userId;
+  }
+  const wasDeletedOnAnotherDevice = isPurged && isOwnTree;
+  const hasLocalContent = hasLocalOnlyPhoto || isUnacknowledged(visit) || isUnacknowledged(tree);
+  return !wasDeletedOnAnotherDevice || hasLocalContent;
 }
 
 /** Moves visits whose tree remains in the diary into a hidden copy of that tree. */
@@ -72,8 +84,8 @@ export async function applyRemovals(tx: Transaction, userId: string): Promise<st
   const deletedVisitIds: string[] = [];
   for (const { visit, tree } of removedVisits) {
     const isPurged = purgedIds.has(visit.id) || purgedIds.has(visit.treeId);
-    const hasLocalContent = localOnlyVisitIds.has(visit.id) || visit.pendingGroups !== null;
-    if (!shouldKeepVisit({ visit, tree, isPurged, hasLocalContent }, userId)) {
+    const hasLocalOnlyPhoto = localOnlyVisitIds.has(visit.id);
+    if (!shouldKeepVisit({ visit, tree, isPurged, hasLocalOnlyPhoto }, userId)) {
       deletedVisitIds.push(visit.id);
       continue;
     }
@@ -83,7 +95,10 @@ export async function applyRemovals(tx: Transaction, userId: string): Promise<st
     }
   }
 
-  await tx.update(visits).set(UNSYNCED).where(isInList(visits.id, keptVisitIds));
+  await tx
+    .update(visits)
+    .set({ ...UNSYNCED, deletedAt: null, deletedBy: null })
+    .where(isInList(visits.id, keptVisitIds));
   const keptPhotos = await tx
     .update(photos)
     .set(UNSYNCED)

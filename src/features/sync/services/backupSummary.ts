@@ -1,7 +1,7 @@
-import { and, count, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { ENTITY_TABLES, photos, queuedRequests } from '@/lib/db';
+import { drafts, ENTITY_TABLES, photos, queuedRequests, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import { readSyncState } from './syncState';
@@ -16,6 +16,8 @@ export interface BackupSummary {
   /** Photos whose only copy is on this device. It includes `unsendablePhotoCount`. */
   localOnlyPhotoCount: number;
   unsendablePhotoCount: number;
+  /** Other photos that a new device would not get: in a draft, or uploaded to a detached tree. */
+  unsavedPhotoCount: number;
   missingThumbnailCount: number;
   missingOriginalCount: number;
 }
@@ -37,6 +39,22 @@ export async function countPendingChanges(diary: Diary): Promise<number> {
   return pendingCount;
 }
 
+async function countUnsavedPhotos(diary: Diary): Promise<number> {
+  const { read } = diary.database;
+  const draftRows = await read.select({ photos: drafts.photos }).from(drafts);
+  const detachedTreeIds = read
+    .select({ id: trees.id })
+    .from(trees)
+    .where(eq(trees.isDetached, true));
+  const visitIds = read
+    .select({ id: visits.id })
+    .from(visits)
+    .where(inArray(visits.treeId, detachedTreeIds));
+  const isDetachedUpload = and(inArray(photos.visitId, visitIds), isNotNull(photos.remoteKey));
+  const detachedCount = await countRows(diary, photos, isDetachedUpload);
+  return detachedCount + draftRows.flatMap((draft) => draft.photos).length;
+}
+
 export async function getBackupSummary(diary: Diary): Promise<BackupSummary> {
   const countPhotos = (...conditions: (SQL | undefined)[]): Promise<number> =>
     countRows(diary, photos, and(...conditions));
@@ -48,6 +66,7 @@ export async function getBackupSummary(diary: Diary): Promise<BackupSummary> {
     photoCount: await countPhotos(),
     localOnlyPhotoCount: await countPhotos(isLocalOnlyPhoto),
     unsendablePhotoCount: await countPhotos(isLocalOnlyPhoto, hasFailedPermanently),
+    unsavedPhotoCount: await countUnsavedPhotos(diary),
     missingThumbnailCount: await countPhotos(isUploaded, isNull(photos.thumbnailPath)),
     missingOriginalCount: await countPhotos(isUploaded, isNull(photos.localPath)),
   };

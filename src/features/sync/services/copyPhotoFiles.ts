@@ -2,6 +2,20 @@ import { reservePhotoPaths, storeThumbnail } from '@/features/photos/core';
 import type { Photo, PhotoFile } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
+/** An empty file counts as missing. */
+export async function hasOriginalFile(
+  diary: Diary,
+  { localPath }: Pick<Photo, 'localPath'>,
+): Promise<boolean> {
+  return localPath !== null && Boolean(await diary.files.getByteCount(localPath));
+}
+
+/** Returns the photos that `copyPhotoFiles` can copy. */
+export async function filterStoredPhotos(diary: Diary, photos: Photo[]): Promise<Photo[]> {
+  const areStored = await Promise.all(photos.map((photo) => hasOriginalFile(diary, photo)));
+  return photos.filter((_, index) => areStored[index]);
+}
+
 /** Copies a downloaded photo from `source` into `target`, as the `storeFiles` of `cloneRecords`. */
 export async function copyPhotoFiles(
   source: Diary,
@@ -14,7 +28,7 @@ export async function copyPhotoFiles(
   }
   const paths = reservePhotoPaths(target, targetPhotoId);
   await target.files.copyFrom(source.files.getUri(photo.localPath), paths.localPath);
-  if (photo.thumbnailPath === null) {
+  if (photo.thumbnailPath === null || !(await source.files.getByteCount(photo.thumbnailPath))) {
     await storeThumbnail(target, paths);
   } else {
     await target.files.copyFrom(source.files.getUri(photo.thumbnailPath), paths.thumbnailPath);

@@ -6,7 +6,7 @@ import type { Diary } from '@/lib/diary';
 import { syncStrings } from '@/shared/constants/strings/sync';
 import { UserFacingError } from '@/shared/utils/errors';
 
-import { copyPhotoFiles } from './copyPhotoFiles';
+import { copyPhotoFiles, filterStoredPhotos } from './copyPhotoFiles';
 import { deleteFiles, deleteRecordsPermanently, deleteRows } from './deleteRecords';
 import { downloadMissingOriginals } from './downloadMissingOriginals';
 
@@ -56,7 +56,7 @@ export async function keepDetachedTree(diary: Diary, treeId: string): Promise<st
     trees: [await getDetachedTree(diary, treeId)],
     visits: await diary.database.read.select().from(visits).where(eq(visits.treeId, treeId)),
     // A photo that is still missing no longer exists on the server either.
-    photos: (await listTreePhotos(diary, treeId)).filter((photo) => photo.localPath !== null),
+    photos: await filterStoredPhotos(diary, await listTreePhotos(diary, treeId)),
     storeFiles: (photo, newPhotoId) => copyPhotoFiles(diary, photo, diary, newPhotoId),
     async writeMore({ tx }) {
       const isStillDetached = and(eq(trees.id, treeId), eq(trees.isDetached, true));

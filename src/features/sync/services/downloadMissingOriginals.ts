@@ -2,6 +2,7 @@ import { ApiError } from '@/lib/api';
 import { type Photo, selectRows } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
+import { hasOriginalFile } from './copyPhotoFiles';
 import { downloadPhoto } from './downloadPhotos';
 import { runSyncStep } from './runSyncStep';
 import type { SyncContext } from './syncContext';
@@ -23,7 +24,24 @@ async function downloadIfMissing(context: SyncContext, photoId: string): Promise
   if (photo === undefined) {
     return false;
   }
-  return photo.localPath !== null || downloadPhoto(context, photo, 'original');
+  return (await hasOriginalFile(context.diary, photo)) || downloadPhoto(context, photo, 'original');
+}
+
+/** Includes an uploaded photo whose file has disappeared from the device. */
+async function listMissingIds(
+  diary: Diary,
+  photos: Pick<Photo, 'id' | 'localPath'>[],
+): Promise<string[]> {
+  const ids: string[] = [];
+  for (const photo of photos) {
+    if (photo.localPath === null) {
+      ids.push(photo.id);
+    } else if (!(await hasOriginalFile(diary, photo))) {
+      const rows = await selectRows(diary.database.read, 'photo', [photo.id]);
+      ids.push(...rows.filter(({ remoteKey }) => remoteKey !== null).map(({ id }) => id));
+    }
+  }
+  return ids;
 }
 
 /** Downloads the full photos that the device lacks, on any connection. Read the rows again after it. */
@@ -32,9 +50,9 @@ export async function downloadMissingOriginals(
   photos: Pick<Photo, 'id' | 'localPath'>[],
   { signal, onProgress }: DownloadOptions = {},
 ): Promise<DownloadResult> {
-  const missingPhotos = photos.filter((photo) => photo.localPath === null);
-  let missingCount = missingPhotos.length;
-  for (const [index, { id }] of missingPhotos.entries()) {
+  const missingIds = await listMissingIds(diary, photos);
+  let missingCount = missingIds.length;
+  for (const [index, id] of missingIds.entries()) {
     if (signal?.aborted) {
       return { missingCount, isInterrupted: true };
     }
@@ -47,7 +65,7 @@ export async function downloadMissingOriginals(
       }
       throw error;
     }
-    onProgress?.(index + 1, missingPhotos.length);
+    onProgress?.(index + 1, missingIds.length);
   }
   return { missingCount, isInterrupted: false };
 }

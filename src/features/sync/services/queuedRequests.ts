@@ -7,6 +7,11 @@ import type { SyncContext } from './syncContext';
 
 type QueuedRequest = Omit<typeof queuedRequests.$inferInsert, 'id'>;
 
+/** The URL of the user's public opt-out for the tree. */
+export function getMembershipUrl(treeId: string): string {
+  return `/trees/${treeId}/membership`;
+}
+
 /** Call it in the transaction that applies the change locally. */
 export async function enqueueRequest(tx: Transaction, request: QueuedRequest): Promise<void> {
   await tx.delete(queuedRequests).where(eq(queuedRequests.url, request.url));

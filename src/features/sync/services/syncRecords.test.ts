@@ -134,3 +134,37 @@ it('refills a server that was restored from an older backup', async () => {
   ]);
   expect((await newPhone.readPhotos()).filter(({ localPath }) => localPath)).toHaveLength(3);
 });
+
+it("keeps a keeper's visits out of the story when the restored server lacks their opt-out", async () => {
+  const { owner, keeper, treeId } = await createSharedTree(server);
+  await owner.update('tree', treeId, { privacy: 'public' });
+  await owner.sync();
+  await server.backUpDatabase();
+  await keeper.api.request('put', '/trees/{treeId}/membership', {
+    path: { treeId },
+    body: { isHiddenFromPublic: true },
+  });
+  await createTestVisit(keeper.diary, treeId);
+  await keeper.sync();
+  await server.restoreDatabase();
+
+  await keeper.sync();
+
+  const story = await owner.api.request('get', '/stories/{id}', { path: { id: treeId } });
+  expect(story.visits).toEqual([]);
+});
+
+it('keeps a live tree that a restored server purges before the device syncs', async () => {
+  const { first, treeId } = await createSyncedPair(server);
+  await first.update('tree', treeId, { deletedAt: '2026-12-01T00:00:00.000Z' });
+  await first.sync();
+  await server.backUpDatabase();
+  await first.update('tree', treeId, { deletedAt: null });
+  await first.sync();
+  await server.restoreDatabase();
+  await server.purgeDeletions();
+
+  await first.sync();
+
+  expect(await first.diary.files.listFiles('photos')).toHaveLength(1);
+});

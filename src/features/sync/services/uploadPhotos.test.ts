@@ -2,7 +2,7 @@ import { renameSync } from 'node:fs';
 
 import { createTestDiary, createTestTree, createTestVisit } from '@test/factories';
 import { createFakePlatform } from '@test/fakes/createFakePlatform';
-import { createDevice, uploadAllPhotos } from '@test/sync/devices';
+import { createDevice, createSharedTree, uploadAllPhotos } from '@test/sync/devices';
 import { setUpRealServer } from '@test/sync/setUpRealServer';
 
 import { ApiError } from '@/lib/api';
@@ -94,4 +94,39 @@ it('uploads after the system has moved the document directory', async () => {
   await uploadAllPhotos({ diary, api: device.api });
 
   expect(await diary.database.read.select().from(photos)).toMatchObject([{ uploadState: 'done' }]);
+});
+
+it("retries after a proxy's 404, which says nothing about the file", async () => {
+  const { device, upload } = await createPushedPhotos(1);
+  upload.mockResolvedValueOnce({ status: 404, body: '<h1>No such app</h1>' });
+  await uploadAllPhotos(device);
+  device.platform.clock.advance(MINUTE_MS);
+
+  await uploadAllPhotos(device);
+
+  expect(await device.readPhotos()).toMatchObject([{ uploadState: 'done' }]);
+});
+
+it('does not retry a file that the API refused', async () => {
+  const { device, photoIds } = await createPushedPhotos(1);
+  await device.diary.files.writeBytes(`photos/${photoIds[0]}.jpg`, Uint8Array.of(1));
+
+  await uploadAllPhotos(device);
+
+  expect(await device.readPhotos()).toMatchObject([{ uploadState: 'failed', nextUploadAt: null }]);
+});
+
+it('uploads a photo that was refused while its tree was briefly deleted', async () => {
+  const { owner, keeper, treeId } = await createSharedTree(server);
+  await createTestVisit(keeper.diary, treeId);
+  await syncRecords(keeper);
+  await owner.update('tree', treeId, { deletedAt: '2026-12-01T00:00:00.000Z' });
+  await owner.sync();
+  await uploadAllPhotos(keeper);
+  await owner.update('tree', treeId, { deletedAt: null });
+  await owner.sync();
+
+  await keeper.sync();
+
+  expect(await keeper.readPhotos()).toMatchObject([{ uploadState: 'done' }]);
 });

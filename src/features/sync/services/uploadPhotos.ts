@@ -9,8 +9,8 @@ import type { SyncContext } from './syncContext';
 const RETRY_DELAYS_MINUTES = [1, 5];
 const MAX_RETRY_DELAY_MINUTES = 30;
 const MS_PER_MINUTE = 60_000;
-/** The API refuses the file itself with these, so no retry can succeed. */
-const PERMANENT_FAILURE_STATUSES = [400, 403, 404, 413, 415, 422];
+/** Matches the API's error body. A proxy's error page says nothing about the file. */
+const ERROR_CODE_PATTERN = /^\{"code":"(\w+)"/;
 
 /** The photos whose only copy is on this device. */
 export const isLocalOnlyPhoto: SQL | undefined = and(
@@ -59,7 +59,8 @@ async function uploadPhoto({ diary, api }: SyncContext, photo: Photo): Promise<v
     await updatePhoto(diary, photo.id, { uploadState: 'pending' });
     throw new ApiError(status);
   }
-  if (status !== null && PERMANENT_FAILURE_STATUSES.includes(status)) {
+  const code = ERROR_CODE_PATTERN.exec(body)?.[1] as ApiSchemas['ErrorCode'] | undefined;
+  if (new ApiError(status, code).isRefusal) {
     return failPermanently(diary, photo);
   }
   await scheduleRetry(diary, photo);
