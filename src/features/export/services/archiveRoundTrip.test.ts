@@ -151,6 +151,36 @@ it('brings a deleted visit back into its tree', async () => {
   );
 });
 
+/** The diary lacks one archived visit of a tree that has since changed by `treePatch`. */
+async function restoreIntoChangedTree(treePatch: object) {
+  const { diary, treeId, second } = await createDiaryWithVisits();
+  const { uri } = await createArchive(diary);
+  await deleteVisit(diary, second.visitId);
+  await writeRecords(diary, (writer) => writer.update('tree', treeId, treePatch));
+  await restoreArchive(diary, uri);
+  return { diary, uri };
+}
+
+it.each([
+  ['a public tree', { privacy: 'public' }],
+  ["someone else's tree", { ownerId: 'maya' }],
+])('restores a visit of %s into a private copy', async (_, treePatch) => {
+  const { diary } = await restoreIntoChangedTree(treePatch);
+
+  const { trees, visits } = await readDiaryState(diary);
+  const visit = visits.find(({ note, deletedAt }) => note === 'Bees' && deletedAt === null);
+  expect(trees.find(({ id }) => id === visit!.treeId)).toMatchObject({
+    ownerId: 'owner',
+    privacy: 'private',
+  });
+});
+
+it('makes only one private copy of a public tree', async () => {
+  const { diary, uri } = await restoreIntoChangedTree({ privacy: 'public' });
+
+  expect(await restoreArchive(diary, uri)).toEqual(NOTHING_ADDED);
+});
+
 it('leaves deleted trees out of the archive', async () => {
   const { diary, treeId } = await createDiaryWithVisits();
   await deleteTree(diary, treeId);

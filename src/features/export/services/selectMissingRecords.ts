@@ -20,6 +20,8 @@ interface KnownVisit {
 /** The live records by id, and by keys that survive the new ids of an earlier restore. */
 interface DiaryIndex {
   treeIds: Map<string, string>;
+  /** The trees that are public or someone else's. A restore adds nothing to them. */
+  exposedTreeIds: Set<string>;
   /** Also by the `sourceHash` of each photo. */
   visits: Map<string, KnownVisit>;
 }
@@ -32,10 +34,13 @@ function getVisitKey(visit: Pick<ArchivedVisit, 'createdAt' | 'takenAt'>): strin
   return JSON.stringify([visit.createdAt, visit.takenAt]);
 }
 
-async function buildDiaryIndex({ database }: Diary): Promise<DiaryIndex> {
-  const index: DiaryIndex = { treeIds: new Map(), visits: new Map() };
+async function buildDiaryIndex({ database, userId }: Diary): Promise<DiaryIndex> {
+  const index: DiaryIndex = { treeIds: new Map(), exposedTreeIds: new Set(), visits: new Map() };
   for (const tree of await database.read.select().from(trees).where(isLiveTree)) {
     index.treeIds.set(tree.id, tree.id).set(getTreeKey(tree), tree.id);
+    if (tree.privacy === 'public' || tree.ownerId !== userId) {
+      index.exposedTreeIds.add(tree.id);
+    }
   }
   const visitRows = await database.read
     .select({
@@ -76,30 +81,55 @@ function findKnownTreeId(index: DiaryIndex, tree: ArchivedTree): string | undefi
   return index.treeIds.get(tree.id) ?? index.treeIds.get(getTreeKey(tree)) ?? editedCopy?.id;
 }
 
+/**
+ * What is missing from an exposed tree was taken out of it on purpose, perhaps by its author, so it
+ * goes into a private copy of the tree.
+ */
+function selectMissingFromTree(
+  index: DiaryIndex,
+  userId: string,
+  tree: ArchivedTree,
+): MissingRecords {
+  const knownTreeId = findKnownTreeId(index, tree);
+  const isExposed = knownTreeId !== undefined && index.exposedTreeIds.has(knownTreeId);
+  const missing: MissingRecords = { trees: [], visits: [], photos: [] };
+
+  function addPhotos(visitPhotos: ArchivedPhoto[], visitId: string): void {
+    missing.photos.push(...visitPhotos.map((photo) => ({ ...photo, visitId })));
+  }
+
+  function addVisit(visit: ArchivedVisit, visitPhotos: ArchivedPhoto[]): void {
+    missing.visits.push({ ...visit, treeId: isExposed ? tree.id : (knownTreeId ?? tree.id) });
+    addPhotos(visitPhotos, visit.id);
+  }
+
+  for (const visit of tree.visits) {
+    const knownVisit = knownTreeId === undefined ? undefined : findKnownVisit(index, visit);
+    const newPhotos = visit.photos.filter(({ sourceHash }) => !index.visits.has(sourceHash));
+    if (knownVisit === undefined) {
+      addVisit(visit, visit.photos);
+    } else if (knownVisit.authorId === userId && !index.exposedTreeIds.has(knownVisit.tree.id)) {
+      addPhotos(newPhotos, knownVisit.id);
+    } else if (newPhotos.length > 0) {
+      addVisit(visit, newPhotos);
+    }
+  }
+  if (knownTreeId === undefined || (isExposed && missing.visits.length > 0)) {
+    missing.trees.push(tree);
+  }
+  return missing;
+}
+
 /** Returns the records of `archivedTrees` that the diary lacks, in the form `cloneRecords` takes. */
 export async function selectMissingRecords(
   diary: Diary,
   archivedTrees: ArchivedTree[],
 ): Promise<MissingRecords> {
   const index = await buildDiaryIndex(diary);
-  const missing: MissingRecords = { trees: [], visits: [], photos: [] };
-
-  for (const tree of archivedTrees) {
-    const knownTreeId = findKnownTreeId(index, tree);
-    if (knownTreeId === undefined) {
-      missing.trees.push(tree);
-    }
-    for (const visit of tree.visits) {
-      const knownVisit = knownTreeId === undefined ? undefined : findKnownVisit(index, visit);
-      if (knownVisit === undefined) {
-        missing.visits.push({ ...visit, treeId: knownTreeId ?? tree.id });
-        missing.photos.push(...visit.photos.map((photo) => ({ ...photo, visitId: visit.id })));
-      } else if (knownVisit.authorId === diary.userId) {
-        // Only its author may add photos to a visit.
-        const newPhotos = visit.photos.filter(({ sourceHash }) => !index.visits.has(sourceHash));
-        missing.photos.push(...newPhotos.map((photo) => ({ ...photo, visitId: knownVisit.id })));
-      }
-    }
-  }
-  return missing;
+  const results = archivedTrees.map((tree) => selectMissingFromTree(index, diary.userId, tree));
+  return {
+    trees: results.flatMap((missing) => missing.trees),
+    visits: results.flatMap((missing) => missing.visits),
+    photos: results.flatMap((missing) => missing.photos),
+  };
 }
