@@ -11,7 +11,7 @@ import { getErrorMessage } from '@/shared/utils/errors';
 
 import { useCountdown } from '../hooks/useCountdown';
 import { codeFormSchema } from '../schema';
-import { type GrantedSession, requestSignInCode, verifySignInCode } from '../services/signIn';
+import { type VerifiedSession, requestSignInCode, verifySignInCode } from '../services/signIn';
 import { SignInStep } from './SignInStep';
 
 const strings = accountStrings.signIn.code;
@@ -20,7 +20,7 @@ const RESEND_DELAY_SECONDS = 30;
 export interface CodeStepProps {
   email: string;
   onBack: () => void;
-  onVerified: (session: GrantedSession) => void;
+  onVerified: (session: VerifiedSession) => void;
 }
 
 export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactElement {

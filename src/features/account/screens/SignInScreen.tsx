@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useSession } from '@/features/session';
-import { useDiaryMutation, useDiaryQuery } from '@/lib/diary/hooks';
+import { useDiaryMutation } from '@/lib/diary/hooks';
 import { showErrorToast } from '@/shared/components';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 
@@ -9,28 +9,27 @@ import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { MergeStep } from '../components/MergeStep';
 import { NameStep } from '../components/NameStep';
-import { completeSignIn, countGuestTrees, type GrantedSession } from '../services/signIn';
+import { completeSignIn, type VerifiedSession } from '../services/signIn';
 
 type Step =
   | { name: 'email' | 'code'; email: string }
-  | { name: 'displayName' | 'merge'; session: GrantedSession };
+  | { name: 'displayName' | 'merge'; session: VerifiedSession };
 
 /** Returns to the screen that opened it, which then shows its signed-in state. */
 export function SignInScreen(): ReactElement {
   const goBack = useGoBack();
   const { account } = useSession();
   const [step, setStep] = useState<Step>({ name: 'email', email: account?.email ?? '' });
-  const guestTreeCount = useDiaryQuery(['guestTreeCount'], countGuestTrees).data ?? 0;
   const completion = useDiaryMutation(completeSignIn);
 
-  function finish(session: GrantedSession, shouldMerge: boolean): void {
+  function finish(session: VerifiedSession, shouldMerge: boolean): void {
     completion.mutate({ session, shouldMerge }, { onSuccess: goBack, onError: showErrorToast });
   }
 
-  function continueWithSession(session: GrantedSession): void {
+  function continueWithSession(session: VerifiedSession): void {
     if (session.user.displayName === null) {
       setStep({ name: 'displayName', session });
-    } else if (guestTreeCount > 0) {
+    } else if (session.offeredTreeCount > 0) {
       setStep({ name: 'merge', session });
     } else {
       // A guest without trees may still have an unsaved photo, which comes along.
@@ -55,12 +54,17 @@ export function SignInScreen(): ReactElement {
         />
       );
     case 'displayName':
-      return <NameStep token={step.session.token} onNamed={continueWithSession} />;
+      return (
+        <NameStep
+          token={step.session.token}
+          onNamed={({ user }) => continueWithSession({ ...step.session, user })}
+        />
+      );
     case 'merge':
       return (
         <MergeStep
           email={step.session.user.email}
-          treeCount={guestTreeCount}
+          treeCount={step.session.offeredTreeCount}
           onAnswer={(shouldMerge) => finish(step.session, shouldMerge)}
         />
       );

@@ -1,15 +1,17 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createTestDiary, createTestPhoto, createTestTree, createTestVisit } from '@test/factories';
 import { createFakePlatform } from '@test/fakes/createFakePlatform';
-import { FakeApiError, installFakeApi } from '@test/fakes/fakeApi';
+import { FakeApiError, installFakeApi, SIGN_IN_CODE } from '@test/fakes/fakeApi';
 
-import { getSessionUserId, sessionStore } from '@/features/session/core';
-import { createDraft, listDrafts } from '@/features/visits/core';
+import { getSessionUserId, loadSession, sessionStore } from '@/features/session/core';
+import { createDraft, listDrafts, updateVisit } from '@/features/visits/core';
 import { photos, trees, visits } from '@/lib/db';
 import { GUEST_USER_ID } from '@/lib/diary';
 
 import { deleteAccount } from './deleteAccount';
 import { runDiaryHandover } from './diaryHandover';
-import { completeSignIn } from './signIn';
+import { completeSignIn, verifySignInCode } from './signIn';
 import { signOut } from './signOut';
 
 let api;
@@ -140,6 +142,21 @@ describe('signing out', () => {
     expect(await listIntactTrees(await signIn())).toEqual(['Old oak']);
   });
 
+  it('stays signed out when the server no longer knows the token', async () => {
+    const diary = await signIn();
+    api.routes['delete /auth/session'] = () => {
+      throw new FakeApiError(401, 'unauthorized');
+    };
+    const { setItem } = platform.preferenceStore;
+    platform.preferenceStore.setItem = (key, value) =>
+      setImmediate().then(() => setItem(key, value));
+
+    await signOut(diary, { shouldRemoveDiary: false });
+    await setImmediate();
+
+    expect(await loadSession(platform)).toEqual({ account: null, token: null });
+  });
+
   it('removes the diary from the phone on request', async () => {
     await signOutWithUnsyncedTree(true);
 
@@ -182,5 +199,88 @@ describe('deleting the account', () => {
     await deleteAccount(diary, { shouldKeepDiary: true });
 
     expect(await listIntactTrees(await switchDiary())).toEqual(['Old oak']);
+  });
+
+  it('keeps a note that was written between two attempts', async () => {
+    const diary = await signIn();
+    const { visitId } = await createTestVisit(diary, await createTestTree(diary));
+    jest
+      .spyOn(api.routes, 'delete /me')
+      .mockRejectedValueOnce(new FakeApiError(503, 'service_unavailable'));
+    await expect(deleteAccount(diary, { shouldKeepDiary: true })).rejects.toThrow('having trouble');
+    await updateVisit(diary, { visitId, values: { note: 'Bees' } });
+
+    await deleteAccount(diary, { shouldKeepDiary: true });
+
+    const guestVisits = await (await switchDiary()).database.read.select().from(visits);
+    expect(guestVisits.map(({ note }) => note)).toContain('Bees');
+  });
+
+  it('keeps a tree whose photo the guest diary has in another tree', async () => {
+    const guest = await openSessionDiary();
+    await addTreeWithVisit(guest, 'Guest tree');
+    const [{ sourceHash }] = await guest.database.read.select().from(photos);
+    const diary = await signIn('jo@example.com', false);
+    await addTreeWithVisit(diary, 'Memorial');
+    await diary.database.write((tx) => tx.update(photos).set({ sourceHash }));
+
+    await deleteAccount(diary, { shouldKeepDiary: true });
+
+    expect(await listIntactTrees(await switchDiary())).toEqual(['Guest tree', 'Memorial']);
+  });
+
+  it('keeps the other photos when one file is missing', async () => {
+    const diary = await signIn();
+    const { photoId } = await createTestVisit(diary, await createTestTree(diary));
+    await diary.files.delete(`photos/${photoId}.jpg`);
+    await addTreeWithVisit(diary, 'Intact');
+
+    await deleteAccount(diary, { shouldKeepDiary: true });
+
+    expect(await listIntactTrees(await switchDiary())).toEqual(['Intact']);
+  });
+});
+
+describe('signing in after the account was deleted elsewhere', () => {
+  async function createStrandedDiary() {
+    const diary = await signIn();
+    await addTreeWithVisit(diary);
+    api.accounts.pop();
+    return diary;
+  }
+
+  async function verifyCode(email = 'jo@example.com') {
+    return verifySignInCode(await openSessionDiary(), { email, code: SIGN_IN_CODE });
+  }
+
+  it("offers the former account's trees", async () => {
+    await createStrandedDiary();
+
+    expect(await verifyCode()).toMatchObject({ offeredTreeCount: 1 });
+  });
+
+  it('moves them into the new account, also after a sign-out', async () => {
+    await signOut(await createStrandedDiary(), { shouldRemoveDiary: false });
+    const session = await verifyCode();
+
+    await completeSignIn(await openSessionDiary(), { session, shouldMerge: true });
+
+    expect(await listIntactTrees(await switchDiary())).toEqual(['Old oak']);
+  });
+
+  it("removes the former account's files once they are copied", async () => {
+    const formerDiary = await createStrandedDiary();
+    const session = await verifyCode();
+
+    await completeSignIn(formerDiary, { session, shouldMerge: true });
+    await switchDiary();
+
+    expect(await formerDiary.files.listFiles('photos')).toEqual([]);
+  });
+
+  it('offers nothing to another address', async () => {
+    await signOut(await createStrandedDiary(), { shouldRemoveDiary: false });
+
+    expect(await verifyCode('maya@example.com')).toMatchObject({ offeredTreeCount: 0 });
   });
 });

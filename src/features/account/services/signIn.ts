@@ -7,9 +7,15 @@ import { type Diary, GUEST_USER_ID, openDiary } from '@/lib/diary';
 import type { Platform } from '@/lib/platform';
 
 import { cancelDiaryRemoval, scheduleGuestMerge } from './diaryHandover';
+import { recordAccountId, recoverFormerDiary } from './formerAccount';
 
 /** A session that the server has granted and the app has not switched to yet. */
 export type GrantedSession = ApiSchemas['Session'];
+
+export interface VerifiedSession extends GrantedSession {
+  /** The guest's trees to offer for the account. */
+  offeredTreeCount: number;
+}
 
 function createClient(platform: Platform, token: string | null): ApiClient {
   return createApiClient({ baseUrl: platform.apiUrl, token });
@@ -23,11 +29,21 @@ export async function requestSignInCode({ platform }: Diary, email: string): Pro
   await createClient(platform, null).request('post', '/auth/code', { body: { email } });
 }
 
-export function verifySignInCode(
+async function countGuestTrees(platform: Platform): Promise<number> {
+  const { database } = await openDiary(platform, GUEST_USER_ID);
+  const row = await database.read.select({ treeCount: count() }).from(trees).get();
+  return row?.treeCount ?? 0;
+}
+
+export async function verifySignInCode(
   { platform }: Diary,
   body: ApiSchemas['SessionRequest'],
-): Promise<GrantedSession> {
-  return createClient(platform, null).request('post', '/auth/session', { body });
+): Promise<VerifiedSession> {
+  const session = await createClient(platform, null).request('post', '/auth/session', { body });
+  const hasRecoveredDiary = await recoverFormerDiary(platform, session.user);
+  // Signing in again after a 401 does not repeat an offer that the user has declined.
+  const shouldOffer = hasRecoveredDiary || sessionStore.getState().account === null;
+  return { ...session, offeredTreeCount: shouldOffer ? await countGuestTrees(platform) : 0 };
 }
 
 export async function setInitialName(
@@ -40,21 +56,12 @@ export async function setInitialName(
   return { token, user };
 }
 
-/** Counts the trees to offer for the account. Signing in again after a 401 offers none. */
-export async function countGuestTrees({ platform }: Diary): Promise<number> {
-  if (sessionStore.getState().account !== null) {
-    return 0;
-  }
-  const { database } = await openDiary(platform, GUEST_USER_ID);
-  const row = await database.read.select({ treeCount: count() }).from(trees).get();
-  return row?.treeCount ?? 0;
-}
-
 export async function completeSignIn(
   { platform }: Diary,
   { session, shouldMerge }: { session: GrantedSession; shouldMerge: boolean },
 ): Promise<void> {
   await cancelDiaryRemoval(platform, session.user.id);
+  await recordAccountId(platform, session.user);
   if (shouldMerge) {
     await scheduleGuestMerge(platform, session.user.id);
   }

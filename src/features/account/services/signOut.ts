@@ -1,4 +1,5 @@
-import { callApi, saveSession } from '@/features/session/core';
+import { saveSession, sessionStore } from '@/features/session/core';
+import { createApiClient } from '@/lib/api';
 import type { Diary } from '@/lib/diary';
 
 import { scheduleDiaryRemoval, stopGuestMerge } from './diaryHandover';
@@ -12,7 +13,9 @@ export async function signOut(
   if (shouldRemoveDiary) {
     await scheduleDiaryRemoval(platform, userId);
   }
+  // `callApi` would answer a 401 by saving the session that is being ended.
+  const api = createApiClient({ baseUrl: platform.apiUrl, token: sessionStore.getState().token });
   // Signing out works offline: a token that is not revoked is held by no one, and expires.
-  void Promise.allSettled([callApi(platform, (api) => api.request('delete', '/auth/session', {}))]);
+  void Promise.allSettled([api.request('delete', '/auth/session', {})]);
   await saveSession(platform, { account: null, token: null });
 }
