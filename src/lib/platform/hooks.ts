@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { useAppReturn } from '@/shared/hooks/useAppReturn';
 
 import type { DevicePosition } from './location';
 import type { NetworkStatus } from './network';
@@ -31,14 +32,7 @@ export function usePermission(kind: PermissionKind): PermissionState {
   const queryKey = ['permission', kind];
   const { data, refetch } = useQuery({ queryKey, queryFn: () => permissions.getStatus(kind) });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useAppReturn(refetch);
 
   async function request(): Promise<PermissionStatus> {
     const status = await permissions.request(kind);

@@ -1,3 +1,4 @@
+import { readRenderedJpeg } from '@/features/photos/core';
 import { type Account, callApi, saveSession, sessionStore } from '@/features/session/core';
 import { syncDiary } from '@/features/sync/core';
 import type { ApiClient, ApiSchemas } from '@/lib/api';
@@ -35,24 +36,13 @@ export function removeAvatar(diary: Diary): Promise<Account> {
   return storeAccount(diary, (api) => api.request('delete', '/me/avatar', {}));
 }
 
-async function renderAvatar({ platform }: Diary, sourceUri: string): Promise<Uint8Array> {
-  const { uri } = await platform.imageProcessor.renderJpeg(sourceUri, AVATAR_OPTIONS);
-  const reader = await platform.fileSystem.openReader(uri);
-  try {
-    return await reader.read(0, reader.byteCount);
-  } finally {
-    await reader.close();
-    await platform.fileSystem.deleteTemporaryFile(uri);
-  }
-}
-
 /** Does nothing if the user closes the picker. */
 export async function pickAvatar(diary: Diary): Promise<void> {
   const [photo] = await diary.platform.photoLibrary.pickPhotos(1);
   if (photo === undefined) {
     return;
   }
-  const jpeg = await renderAvatar(diary, photo.uri).finally(() =>
+  const jpeg = await readRenderedJpeg(diary.platform, photo.uri, AVATAR_OPTIONS).finally(() =>
     diary.platform.fileSystem.deleteTemporaryFile(photo.uri),
   );
   const body = jpeg.slice().buffer;

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useDiary } from '@/lib/diary/hooks';
 import { showErrorToast, showToast } from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
+import { useTaskAbort } from '@/shared/hooks/useTaskAbort';
 
 import { createImportDraft } from '../services/createImportDraft';
 import { listExistingTrees } from '../services/existingTrees';
@@ -56,10 +57,8 @@ function isDraftSized([group, ...otherGroups]: ImportGroup[]): boolean {
 export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   const diary = useDiary();
   const [step, setStep] = useState<ImportStep>({ name: 'library' });
-  const controllerRef = useRef<AbortController | null>(null);
+  const { createSignal, abort } = useTaskAbort();
   const setCurrentSources = usePickedFileCleanup();
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
 
   function showLibrary(): void {
     setStep({ name: 'library' });
@@ -75,15 +74,14 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   }
 
   function beginTask(task: ImportProgress['task'], sources: ImportSource[]): Required<TaskOptions> {
-    const controller = new AbortController();
-    controllerRef.current = controller;
+    const signal = createSignal();
     function onProgress(doneCount: number): void {
-      if (!controller.signal.aborted) {
+      if (!signal.aborted) {
         setStep({ name: 'progress', progress: { task, sources, doneCount } });
       }
     }
     onProgress(0);
-    return { signal: controller.signal, onProgress };
+    return { signal, onProgress };
   }
 
   async function saveGroups(groups: ImportGroup[], skipped: SkippedPhotos): Promise<void> {
@@ -138,7 +136,7 @@ export function useImportFlow(targetTree: ExistingTree | null): ImportFlow {
   }
 
   function stop(): void {
-    controllerRef.current?.abort();
+    abort();
     // A read can wait on a cloud download, so only saving is awaited, for its result.
     if (step.name === 'progress' && step.progress.task !== 'saving') {
       showLibrary();

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { usePlatform } from '@/lib/platform/hooks';
+import { useAppReturn } from '@/shared/hooks/useAppReturn';
 
 import { type LibraryPhoto, toLibraryPhoto } from '../utils/buildLibraryRows';
 
@@ -32,14 +32,7 @@ export function useLibraryPhotos(isLimited: boolean): UseInfiniteQueryResult<Lib
   }, [hasNextPage, isFetching, isError, fetchNextPage, loadedCount]);
 
   // The user may have taken photos, or changed a limited selection, outside the app.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useAppReturn(refetch);
 
   // A whole library changes often, and is too large to list again each time.
   useEffect(
