@@ -1,2 +1,2 @@
 export type { MapPin } from './utils/pinIndex';
-export { fitCamera, WORLD_CAMERA } from './utils/viewport';
+export { fitCamera, REGION_ZOOM, WORLD_CAMERA } from './utils/viewport';

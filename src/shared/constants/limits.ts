@@ -14,3 +14,6 @@ export const DELETION_RETENTION_DAYS = 30;
 
 /** Rows that a list reads from the database at a time. */
 export const PAGE_SIZE = 30;
+
+/** Typed text reaches its draft at least this often. */
+export const AUTOSAVE_INTERVAL_MS = 500;

@@ -1,3 +1,5 @@
+import { getDeviceCaptureTime } from './localTime';
+
 const FORMAT_OPTIONS = {
   /** 16 Jan 2025 */
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -40,6 +42,11 @@ function getFormatter(style: DateStyle): Intl.DateTimeFormat {
 export function formatLocalDate(localTime: string, style: DateStyle = 'medium'): string {
   const isoTime = localTime.includes('T') ? `${localTime}Z` : localTime;
   return getFormatter(style).format(new Date(isoTime));
+}
+
+/** Formats an ISO instant in the device's time zone. */
+export function formatInstant(instant: string, style: DateStyle): string {
+  return formatLocalDate(getDeviceCaptureTime(new Date(instant)).takenAtLocal, style);
 }
 
 /** `month` is from 1 to 12. */

@@ -1,6 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-
-const SECOND_MS = 1_000;
 
 export function useCountdown(totalSeconds: number): {
   remainingSeconds: number;
@@ -12,7 +11,7 @@ export function useCountdown(totalSeconds: number): {
     if (remainingSeconds === 0) {
       return undefined;
     }
-    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), SECOND_MS);
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), millisecondsInSecond);
     return () => clearTimeout(timer);
   }, [remainingSeconds]);
 

@@ -18,19 +18,16 @@ import {
   Sheet,
   Text,
 } from '@/shared/components';
-import { MAX_NOTE_LENGTH } from '@/shared/constants/limits';
+import { AUTOSAVE_INTERVAL_MS, MAX_NOTE_LENGTH } from '@/shared/constants/limits';
 import { cameraStrings } from '@/shared/constants/strings/camera';
 import { spacing } from '@/shared/constants/theme';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { getErrorMessage } from '@/shared/utils/errors';
-import { formatLocalDate } from '@/shared/utils/formatDate';
-import { getDeviceCaptureTime } from '@/shared/utils/localTime';
+import { formatInstant } from '@/shared/utils/formatDate';
 import { throttleCalls } from '@/shared/utils/throttleCalls';
 
 import { revisitFormSchema } from '../schema';
 import { saveRevisit } from '../services/captureDraft';
-
-const AUTOSAVE_INTERVAL_MS = 500;
 
 const strings = cameraStrings.note;
 
@@ -74,10 +71,7 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
     }
   }
 
-  const draftDate = formatLocalDate(
-    getDeviceCaptureTime(new Date(draft.createdAt)).takenAtLocal,
-    'long',
-  );
+  const draftDate = formatInstant(draft.createdAt, 'long');
   return (
     <>
       <Sheet

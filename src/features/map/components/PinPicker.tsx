@@ -14,7 +14,7 @@ import { formatDistance } from '@/shared/utils/formatNumber';
 import { getDistanceMeters } from '@/shared/utils/geo';
 
 import { formatCoordinates, roundCoordinates } from '../utils/coordinates';
-import { WORLD_CAMERA } from '../utils/viewport';
+import { REGION_ZOOM, WORLD_CAMERA } from '../utils/viewport';
 import { CenterPin } from './CenterPin';
 import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
@@ -22,7 +22,7 @@ import { MapControls } from './MapControls';
 const strings = mapStrings.pinPicker;
 
 const SPOT_ZOOM = 16;
-const REGION_ZOOM = 11;
+
 /** A tap zooms in by this much until it reaches `REGION_ZOOM`. */
 const TAP_ZOOM_CHANGE = 3;
 /** Further out, the centre of the map is not a spot that anyone chose. */

@@ -11,6 +11,8 @@ import {
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 20;
+/** Shows a town and its surroundings. */
+export const REGION_ZOOM = 11;
 export const WORLD_CAMERA: MapCamera = { lat: 25, lng: 0, zoom: MIN_ZOOM };
 
 /** Things this many points outside the viewport are mounted, so that a pan reveals no gap. */

@@ -16,6 +16,7 @@ import {
 } from '@/shared/components';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { getErrorMessage } from '@/shared/utils/errors';
+import { formatInstant } from '@/shared/utils/formatDate';
 
 import {
   acceptInvite,
@@ -23,7 +24,6 @@ import {
   isInvalidInviteError,
   pullTreeIfMissing,
 } from '../services/join';
-import { formatInstant } from '../utils/formatInstant';
 import { InvalidInviteView } from './InvalidInviteView';
 import { InvitePreviewHeading } from './InvitePreviewHeading';
 import { OptOutSwitch } from './OptOutSwitch';

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { SettingsGroup, SettingsRow, Text, Touchable } from '@/shared/components';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { sizes } from '@/shared/constants/theme';
+import { formatInstant } from '@/shared/utils/formatDate';
 
 import { type Invite, revokeInvite } from '../services/invites';
-import { formatInstant } from '../utils/formatInstant';
 import { RequestSheet } from './RequestSheet';
 
 const strings = membershipStrings.links;

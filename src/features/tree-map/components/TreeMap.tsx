@@ -6,7 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MapCanvas, MapControls, type MapPin } from '@/features/map';
+import { MapCanvas, MapControls, type MapPin, REGION_ZOOM } from '@/features/map';
 import { DraftBanner, getTreeSummary } from '@/features/trees';
 import { useDiaryQuery } from '@/lib/diary/hooks';
 import type { MapHandle } from '@/lib/platform';
@@ -16,7 +16,6 @@ import { treeMapStrings } from '@/shared/constants/strings/treeMap';
 import { radii, shadows, spacing } from '@/shared/constants/theme';
 
 import { useMapCentering } from '../hooks/useMapCentering';
-import { REGION_ZOOM } from '../utils/getCenteredCamera';
 import { EmptyMapCard } from './EmptyMapCard';
 import { MapTopBar } from './MapTopBar';
 import { StatusBarScrim } from './StatusBarScrim';

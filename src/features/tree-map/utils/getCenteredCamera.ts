@@ -1,4 +1,4 @@
-import { fitCamera, WORLD_CAMERA } from '@/features/map/core';
+import { fitCamera, REGION_ZOOM, WORLD_CAMERA } from '@/features/map/core';
 import type { MapCamera } from '@/lib/platform';
 import type { Coordinates } from '@/shared/types/geo';
 import type { Size } from '@/shared/types/size';
@@ -6,8 +6,6 @@ import { getDistanceMeters } from '@/shared/utils/geo';
 
 /** The map shows the trees within the first of these distances that reaches a neighbour. */
 const NEARBY_DISTANCES_METERS = [15_000, 50_000, 200_000];
-/** Far enough out to show the neighbouring towns. */
-export const REGION_ZOOM = 11;
 const MAX_FITTED_ZOOM = 16;
 
 function listNearbyTrees(center: Coordinates, trees: Coordinates[]): Coordinates[] {

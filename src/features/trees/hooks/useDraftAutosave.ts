@@ -3,11 +3,10 @@ import { useEffect } from 'react';
 import { updateDraft } from '@/features/visits';
 import { useDiary } from '@/lib/diary/hooks';
 import { showErrorToast } from '@/shared/components';
+import { AUTOSAVE_INTERVAL_MS } from '@/shared/constants/limits';
 import { throttleCalls } from '@/shared/utils/throttleCalls';
 
 import type { TreeFormState } from './useTreeForm';
-
-const AUTOSAVE_INTERVAL_MS = 500;
 
 /** Copies the form into the draft while the user types, so that a crash loses nothing. */
 export function useDraftAutosave(draftId: string, { getValues, subscribe }: TreeFormState): void {
