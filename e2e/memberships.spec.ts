@@ -1,5 +1,5 @@
-import { expect, SAMPLE_TREES, test } from './harness';
-import { clickButton, createInviteLink, joinTree } from './harness/inviteSteps';
+import { clickButton, expect, SAMPLE_TREES, test } from './harness';
+import { createInviteLink, joinTree } from './harness/inviteSteps';
 
 const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 1) };

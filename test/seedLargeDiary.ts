@@ -16,6 +16,12 @@ const NOTES = [
 const FIRST_VISIT_MS = Date.parse('2019-01-01T09:00:00Z');
 const DIARY_SPAN_MS = 8 * 365 * millisecondsInDay;
 
+/** The sizes that the benchmarks compare. */
+export const DIARY_SIZES = [
+  { treeCount: 100, visitCount: 2_000 },
+  { treeCount: 1_000, visitCount: 20_000 },
+];
+
 /** Returns a well-spread fraction in [0, 1) that depends only on its arguments. */
 function getFraction(index: number, step: number): number {
   return (index * step) % 1;

@@ -1,6 +1,13 @@
-import { createEmailAddress, expect, type Phone, SAMPLE_TREES, test } from '../harness';
+import {
+  clickButton,
+  createEmailAddress,
+  expect,
+  type Phone,
+  SAMPLE_TREES,
+  test,
+} from '../harness';
 import { addVisit } from '../harness/addVisit';
-import { clickButton, createInviteLink, joinTree } from '../harness/inviteSteps';
+import { createInviteLink, joinTree } from '../harness/inviteSteps';
 
 const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 1) };

@@ -6,6 +6,7 @@ import type { Phone } from './Phone';
 export { expect };
 export { SAMPLE_LIBRARY_TREES, SAMPLE_TREES } from '../../dev/samples/sampleTrees';
 export { captureScreen } from './captureScreen';
+export { clickButton } from './clickButton';
 export { createEmailAddress } from './Phone';
 export type { Phone };
 

@@ -1,11 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './clickButton';
 import type { Phone } from './Phone';
-
-/** Clicks the last match, which is the one in the open sheet or on the top screen. */
-export function clickButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** Creates and shares a link on the open Invite screen, and returns the link's path. */
 export async function createInviteLink(owner: Phone): Promise<string> {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_PATH } from '../../dev/constants';
-import { clickButton } from './inviteSteps';
+import { clickButton } from './clickButton';
 import type { Phone } from './Phone';
 
 /** Opens one of the server's own pages. The preview redirects to the server's origin. */

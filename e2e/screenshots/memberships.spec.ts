@@ -1,6 +1,6 @@
-import { captureScreen, type Phone, SAMPLE_TREES, test } from '../harness';
+import { captureScreen, clickButton, type Phone, SAMPLE_TREES, test } from '../harness';
 import { addVisit } from '../harness/addVisit';
-import { clickButton, createInviteLink, joinTree } from '../harness/inviteSteps';
+import { createInviteLink, joinTree } from '../harness/inviteSteps';
 
 const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 2) };

@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
-import { captureScreen, expect, type Phone, SAMPLE_TREES, test } from '../harness';
-import { clickButton, createInviteLink, joinTree } from '../harness/inviteSteps';
+import { captureScreen, clickButton, expect, type Phone, SAMPLE_TREES, test } from '../harness';
+import { createInviteLink, joinTree } from '../harness/inviteSteps';
 
 const [OAK, CHERRY] = SAMPLE_TREES.slice(0, 2).map((tree) => ({
   ...tree,
