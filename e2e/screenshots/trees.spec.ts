@@ -12,30 +12,30 @@ test('Tree List and Tree Page', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: /^Dad’s oak/ })).toBeVisible();
   await captureScreen(page, 'list');
 
-  await clickButton({ page }, /^Dad’s oak/);
+  await clickButton(phone, /^Dad’s oak/);
   await expect(page.getByText('Alan Whitlock')).toBeVisible();
   await captureScreen(page, 'page');
   await page.mouse.wheel(0, 800);
   await captureScreen(page, 'page-timeline');
 
-  await clickButton({ page }, 'Options for the visit on 9 August 2026');
+  await clickButton(phone, 'Options for the visit on 9 August 2026');
   await captureScreen(page, 'visit-menu');
-  await clickButton({ page }, 'Delete visit');
+  await clickButton(phone, 'Delete visit');
   await captureScreen(page, 'visit-delete');
-  await clickButton({ page }, 'Cancel');
+  await clickButton(phone, 'Cancel');
 
-  await clickButton({ page }, 'Open photo from 9 August 2026');
+  await clickButton(phone, 'Open photo from 9 August 2026');
   await expect(page.getByText('1 of 10')).toBeVisible();
   await captureScreen(page, 'viewer');
-  await clickButton({ page }, 'Options for the visit on 9 August 2026');
-  await clickButton({ page }, 'Edit date and note');
+  await clickButton(phone, 'Options for the visit on 9 August 2026');
+  await clickButton(phone, 'Edit date and note');
   await page.getByLabel('Note').fill('Came the long way round, twice.');
   await captureScreen(page, 'visit-edit');
-  await clickButton({ page }, 'Close');
+  await clickButton(phone, 'Close');
   await captureScreen(page, 'visit-edit-discard');
-  await clickButton({ page }, 'Discard changes');
-  await clickButton({ page }, 'Options for the visit on 9 August 2026');
-  await clickButton({ page }, 'Move to another tree');
+  await clickButton(phone, 'Discard changes');
+  await clickButton(phone, 'Options for the visit on 9 August 2026');
+  await clickButton(phone, 'Move to another tree');
   await expect(page.getByRole('button', { name: /^Little cedar/ })).toBeVisible();
   await captureScreen(page, 'visit-move');
 });
@@ -44,26 +44,26 @@ test('owner menu', async ({ openPhone }) => {
   const phone = await openPhone({ trees: SAMPLE_TREES.slice(0, 1) });
   const { page } = phone;
   await phone.openTree('Dad’s oak');
-  await clickButton({ page }, 'Tree options');
+  await clickButton(phone, 'Tree options');
   await captureScreen(page, 'menu');
 
-  await clickButton({ page }, 'Edit');
+  await clickButton(phone, 'Edit');
   await expect(page.getByLabel('Name', { exact: true })).toBeVisible();
   await captureScreen(page, 'edit');
   await page.getByText(/^A reminder comes on this day/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'edit-memorial');
-  await clickButton({ page }, 'Close');
+  await clickButton(phone, 'Close');
 
-  await clickButton({ page }, 'Tree options');
-  await clickButton({ page }, 'Move pin');
+  await clickButton(phone, 'Tree options');
+  await clickButton(phone, 'Move pin');
   await captureScreen(page, 'move-pin');
-  await clickButton({ page }, 'Save pin');
+  await clickButton(phone, 'Save pin');
 
-  await clickButton({ page }, 'Tree options');
-  await clickButton({ page }, 'Delete tree');
+  await clickButton(phone, 'Tree options');
+  await clickButton(phone, 'Delete tree');
   await page.getByLabel('Type the tree’s name to confirm').fill('Dad’s oak');
   await captureScreen(page, 'delete');
-  await clickButton({ page }, 'Delete tree');
+  await clickButton(phone, 'Delete tree');
 
   await phone.navigate('/tree/unknown');
   await expect(page.getByText('This tree isn’t here').last()).toBeVisible();
@@ -79,14 +79,14 @@ test('long name, one visit, no visits', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: /^The enormous/ })).toBeVisible();
   await captureScreen(page, 'list-long-name');
 
-  await clickButton({ page }, /^The enormous/);
+  await clickButton(phone, /^The enormous/);
   await captureScreen(page, 'page-long-name');
-  await clickButton({ page }, 'Compare');
+  await clickButton(phone, 'Compare');
   await captureScreen(page, 'page-needs-visits');
   await phone.launch();
 
-  await clickButton({ page }, /^Options for the visit/);
-  await clickButton({ page }, 'Delete visit');
+  await clickButton(phone, /^Options for the visit/);
+  await clickButton(phone, 'Delete visit');
   await expect(page.getByText('Delete this visit?')).toBeVisible();
   await page.getByRole('dialog', { name: 'Delete this visit?' }).getByLabel('Delete visit').click();
   await expect(page.getByRole('heading', { name: 'No visits yet' })).toBeVisible();
@@ -103,20 +103,20 @@ test('Add Tree', async ({ openPhone }) => {
   await expect(page.getByText('No trees yet').last()).toBeVisible();
   await captureScreen(page, 'list-empty');
 
-  await clickButton({ page }, 'Add a tree');
+  await clickButton(phone, 'Add a tree');
   await captureScreen(page, 'add');
-  await clickButton({ page }, 'Take a photo');
-  await clickButton({ page }, 'Take photo');
+  await clickButton(phone, 'Take a photo');
+  await clickButton(phone, 'Take photo');
   await page.getByLabel('Species').fill('oak');
   await expect(page.getByRole('group', { name: 'Species suggestions' })).toBeVisible();
   await captureScreen(page, 'add-details');
 
-  await clickButton({ page }, 'Save tree');
+  await clickButton(phone, 'Save tree');
   await page.getByText(/^Notifications are off/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'add-details-errors');
-  await clickButton({ page }, 'Close');
+  await clickButton(phone, 'Close');
   await captureScreen(page, 'add-details-leave');
-  await clickButton({ page }, /^Finish later/);
+  await clickButton(phone, /^Finish later/);
   await captureScreen(page, 'list-draft');
 });
 
@@ -145,20 +145,20 @@ test('landscape photo, estimated date, several photos in a visit', async ({ open
   for (const index of photos.keys()) {
     await page.getByRole('checkbox', { name: `IMG_${index}.jpg` }).click();
   }
-  await clickButton({ page }, 'Continue with 5 photos');
+  await clickButton(phone, 'Continue with 5 photos');
   await page.getByLabel('Name', { exact: true }).fill('Lakeside maple');
   await captureScreen(page, 'add-details-estimated');
 
-  await clickButton({ page }, 'Save tree');
+  await clickButton(phone, 'Save tree');
   await page.getByTestId('offline-map').last().click();
-  await clickButton({ page }, 'Use this spot');
-  await clickButton({ page }, 'Save tree');
+  await clickButton(phone, 'Use this spot');
+  await clickButton(phone, 'Save tree');
   await expect(page.getByRole('heading', { name: 'Lakeside maple' })).toBeVisible();
   await captureScreen(page, 'page-landscape');
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'page-collage');
 
-  await clickButton({ page }, 'Open photo from 14 June 2025');
+  await clickButton(phone, 'Open photo from 14 June 2025');
   await captureScreen(page, 'viewer-landscape');
 });

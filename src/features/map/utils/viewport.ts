@@ -11,7 +11,7 @@ import {
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 20;
-/** Shows a town and its surroundings. */
+/** Far enough out to show the neighbouring towns. */
 export const REGION_ZOOM = 11;
 export const WORLD_CAMERA: MapCamera = { lat: 25, lng: 0, zoom: MIN_ZOOM };
 
