@@ -132,6 +132,9 @@ export const fonts = {
   serifItalic: 'Newsreader_400Regular_Italic',
 } as const;
 
+/** Limits the system's text size in bars, and over photos, which the text would otherwise cover. */
+export const MAX_OVERLAY_FONT_SCALE = 1.4;
+
 export const typography = {
   display: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 38, letterSpacing: -0.4 },
   title: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 26 },

@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, Text, Touchable } from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
-import { opacities, radii, sizes, spacing } from '@/shared/constants/theme';
-import { useTheme } from '@/shared/hooks/useTheme';
+import { opacities, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { ImportGroup } from '../types';
 import { describeGroup, getGroupName, getGroupStatus } from '../utils/describeGroup';
-import { SourceImage } from './SourceImage';
+import { GroupPreviews } from './GroupPreviews';
 
 const { review: strings } = importStrings;
-const PREVIEW_COUNT = 4;
 
 export type GroupPanel = 'menu' | 'rename' | 'pin' | 'destination' | 'photos';
 
@@ -23,18 +22,17 @@ interface GroupCardProps {
 }
 
 export function GroupCard({ group, onOpen }: GroupCardProps): ReactElement {
-  const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const status = getGroupStatus(group);
   const name = getGroupName(group);
   const isUnnamed = status === 'new' && group.name === '';
-  const hiddenCount = group.photos.length - PREVIEW_COUNT;
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.header}>
         <Touchable
           onPress={() => onOpen(status === 'new' ? 'rename' : 'menu')}
-          style={styles.titles}
+          style={[styles.titles, hasLargeText && styles.fullWidthTitles]}
         >
           <Text
             variant="cardTitle"
@@ -61,21 +59,9 @@ export function GroupCard({ group, onOpen }: GroupCardProps): ReactElement {
       <Touchable
         aria-label={strings.openPhotos(group.photos.length, name)}
         onPress={() => onOpen('photos')}
-        style={[styles.previews, group.isLeftOut && { opacity: opacities.disabled }]}
+        style={group.isLeftOut && { opacity: opacities.disabled }}
       >
-        {group.photos.slice(0, PREVIEW_COUNT).map((photo, index) => (
-          <View key={index} style={styles.previewCell}>
-            <SourceImage uri={photo.previewUri} style={styles.preview}>
-              {index === PREVIEW_COUNT - 1 && hiddenCount > 0 && (
-                <View style={[styles.more, { backgroundColor: colors.scrim }]}>
-                  <Text variant="captionStrong" color="onPhoto">
-                    {strings.morePhotos(hiddenCount)}
-                  </Text>
-                </View>
-              )}
-            </SourceImage>
-          </View>
-        ))}
+        <GroupPreviews group={group} />
       </Touchable>
       {status === 'needsPin' && (
         <Text variant="caption" color="textSecondary">
@@ -85,8 +71,6 @@ export function GroupCard({ group, onOpen }: GroupCardProps): ReactElement {
     </Card>
   );
 }
-
-const PREVIEW_PADDING = 3;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginTop: spacing.md, padding: 14, paddingTop: spacing.md },
@@ -98,15 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  previews: { flexDirection: 'row', marginHorizontal: -PREVIEW_PADDING },
-  previewCell: { width: `${100 / PREVIEW_COUNT}%`, paddingHorizontal: PREVIEW_PADDING },
-  preview: { borderRadius: radii.small },
-  more: {
-    position: 'absolute',
-    right: spacing.xs,
-    bottom: spacing.xs,
-    paddingHorizontal: 7,
-    paddingVertical: 1,
-    borderRadius: radii.pill,
-  },
+  fullWidthTitles: { flexBasis: '100%' },
 });

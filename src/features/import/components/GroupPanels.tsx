@@ -16,7 +16,6 @@ import { DestinationSheet } from './DestinationSheet';
 import type { GroupPanel } from './GroupCard';
 import { GroupMenu } from './GroupMenu';
 import { GroupPhotos } from './GroupPhotos';
-import { RenameSheet } from './RenameSheet';
 
 interface GroupPanelsProps {
   group: ImportGroup;
@@ -26,7 +25,7 @@ interface GroupPanelsProps {
   onGroupsChange: (groups: ImportGroup[]) => void;
 }
 
-/** Everything that edits one group, drawn over the review. */
+/** What edits one group, apart from its name, drawn over the review. */
 export function GroupPanels({
   group,
   groups,
@@ -64,12 +63,6 @@ export function GroupPanels({
         onOpen={onPanelChange}
         onLeaveOut={() => update({ isLeftOut: true })}
         onInclude={() => onGroupsChange(includeGroup(groups, group))}
-      />
-      <RenameSheet
-        isOpen={panel === 'rename'}
-        name={group.name}
-        onRename={(name) => update({ name })}
-        onClose={close}
       />
       <DestinationSheet
         isOpen={panel === 'destination'}

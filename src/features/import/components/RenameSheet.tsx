@@ -1,51 +1,91 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { treeNameSchema } from '@/features/trees';
 import { Button, FormTextField, Sheet } from '@/shared/components';
 import { MAX_NAME_LENGTH } from '@/shared/constants/limits';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { importStrings } from '@/shared/constants/strings/import';
+import { spacing } from '@/shared/constants/theme';
+import { createTextSchema } from '@/shared/utils/textSchema';
+
+import type { ImportGroup } from '../types';
+import { getGroupName } from '../utils/describeGroup';
+import { GroupPreviews } from './GroupPreviews';
 
 const { review: strings } = importStrings;
-const renameSchema = z.object({ name: treeNameSchema });
+/** An empty name stands for the default one. */
+const renameSchema = z.object({ name: createTextSchema(MAX_NAME_LENGTH) });
 
 interface RenameSheetProps {
   isOpen: boolean;
-  name: string;
+  group: ImportGroup;
   onRename: (name: string) => void;
+  /** Changes `group` to the next one without a name. Absent if there is none. */
+  onNext?: () => void;
   onClose: () => void;
 }
 
-export function RenameSheet({ isOpen, name, onRename, onClose }: RenameSheetProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+export function RenameSheet({
+  isOpen,
+  group,
+  onRename,
+  onNext,
+  onClose,
+}: RenameSheetProps): ReactElement {
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(renameSchema),
-    defaultValues: { name },
+    defaultValues: { name: group.name },
   });
 
-  function applyName(values: { name: string }): void {
-    onRename(values.name);
-    onClose();
+  useEffect(() => reset({ name: group.name }), [group, reset]);
+
+  function submitName(onSubmitted: () => void, onInvalid?: () => void): void {
+    void handleSubmit(({ name }) => {
+      if (name !== group.name) {
+        onRename(name);
+      }
+      onSubmitted();
+    }, onInvalid)();
   }
 
-  const submit = handleSubmit(applyName);
-  // Dismissing the sheet keeps a valid name too, so that nothing typed is lost.
-  const dismiss = handleSubmit(applyName, onClose);
-
   return (
-    <Sheet isOpen={isOpen} title={strings.unnamed} onClose={() => void dismiss()}>
+    // Dismissing the sheet keeps a valid name too, so that nothing typed is lost.
+    <Sheet isOpen={isOpen} title={strings.unnamed} onClose={() => submitName(onClose, onClose)}>
+      <GroupPreviews group={group} />
       <FormTextField
         control={control}
         name="name"
         label={strings.nameLabel}
+        placeholder={getGroupName({ ...group, name: '' })}
         maxCodePoints={MAX_NAME_LENGTH}
         autoFocus
-        returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        returnKeyType={onNext ? 'next' : 'done'}
+        submitBehavior="submit"
+        onSubmitEditing={() => submitName(onNext ?? onClose)}
       />
-      <Button label={commonStrings.done} onPress={() => void submit()} />
+      <View style={styles.buttons}>
+        <Button
+          label={commonStrings.done}
+          variant={onNext ? 'secondary' : 'primary'}
+          onPress={() => submitName(onClose)}
+          style={styles.button}
+        />
+        {onNext && (
+          <Button
+            label={strings.nextTree}
+            onPress={() => submitName(onNext)}
+            style={styles.button}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

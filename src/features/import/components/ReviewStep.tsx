@@ -9,9 +9,10 @@ import { spacing } from '@/shared/constants/theme';
 import { useBackInterception } from '../hooks/useBackInterception';
 import type { ImportGroup, SkippedPhotos } from '../types';
 import { getGroupStatus } from '../utils/describeGroup';
-import { listIncludedPhotos } from '../utils/editGroups';
+import { listIncludedPhotos, updateGroup } from '../utils/editGroups';
 import { GroupCard, type GroupPanel } from './GroupCard';
 import { GroupPanels } from './GroupPanels';
+import { RenameSheet } from './RenameSheet';
 import { ReviewHeader } from './ReviewHeader';
 
 const { review: strings } = importStrings;
@@ -34,6 +35,9 @@ export function ReviewStep({
   const [panel, setPanel] = useState<GroupPanel | null>(null);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const activeGroup = groups.find(({ id }) => id === activeGroupId);
+  const nextUnnamedGroup = groups
+    .slice(groups.findIndex(({ id }) => id === activeGroupId) + 1)
+    .find((group) => getGroupStatus(group) === 'new' && group.name === '');
   const photoCount = listIncludedPhotos(groups).length;
 
   function openPanel(group: ImportGroup, nextPanel: GroupPanel): void {
@@ -98,6 +102,15 @@ export function ReviewStep({
           panel={panel}
           onPanelChange={setPanel}
           onGroupsChange={setGroups}
+        />
+      )}
+      {activeGroup && (
+        <RenameSheet
+          isOpen={panel === 'rename'}
+          group={activeGroup}
+          onRename={(name) => setGroups(updateGroup(groups, activeGroup.id, { name }))}
+          onNext={nextUnnamedGroup && (() => setActiveGroupId(nextUnnamedGroup.id))}
+          onClose={() => setPanel(null)}
         />
       )}
       <ConfirmSheet

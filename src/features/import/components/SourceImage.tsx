@@ -23,7 +23,7 @@ export function SourceImage({ uri, style, children }: SourceImageProps): ReactEl
         source={uri}
         recyclingKey={uri}
         cachePolicy="memory"
-        alt=""
+        accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />
       {children}

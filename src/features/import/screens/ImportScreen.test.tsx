@@ -81,6 +81,24 @@ it('saves the name that is typed in the review', async () => {
   expect(await listTreeNames(diary)).toEqual(['The lime', 'Tree near Bath']);
 });
 
+it('names one tree after another, and skips one that is left blank', async () => {
+  const diary = await createDiaryWithLibrary([0, 5, 10, 500, 505, 1000]);
+  await importWholeLibrary(diary);
+
+  fireEvent.press(await screen.findByText('3 visits · near Bath'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'The lime');
+  await press('Next tree');
+  await screen.findByText('The lime');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next tree' })));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'The ash');
+  await press('Done');
+  await screen.findByText('The ash');
+  await press('Add 6 photos');
+
+  await screen.findByText('Added 6 photos');
+  expect(await listTreeNames(diary)).toEqual(['The ash', 'The lime', 'Tree near Bath']);
+});
+
 it('asks what to do with photos that have no place before it adds anything', async () => {
   const diary = await createDiaryWithLibrary([0, null]);
   await importWholeLibrary(diary);

@@ -65,6 +65,7 @@ export const importStrings = {
       `See ${formatPhotoCount(count)} of ${name}`,
     rename: 'Rename',
     nameLabel: 'Name',
+    nextTree: 'Next tree',
     dropPin: 'Drop pin',
     movePin: 'Move pin',
     sendToTree: 'Send to another tree',
