@@ -4,6 +4,11 @@ export { getTreeSummary, listTreeSummaries, type TreeSummary } from './services/
 export { getDueAt } from './utils/dueRule';
 export { treeNameSchema } from './schema';
 export { countTrees, listSortedTrees } from './services/treeList';
-export { deleteTree, deleteTreeInvites, setTreePrivacy } from './services/treeMutations';
+export {
+  deleteTree,
+  deleteTreeInvites,
+  setReminderInterval,
+  setTreePrivacy,
+} from './services/treeMutations';
 export { canEditTree } from './utils/treePermissions';
 export { getTreeOverview } from './services/treeOverview';

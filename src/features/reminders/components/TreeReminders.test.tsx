@@ -36,6 +36,16 @@ it('shows the date of the next alert on the Tree Page', async () => {
   expect(await screen.findByText('Next on Jan 31')).toBeOnTheScreen();
 });
 
+it('sets the interval of a tree that has no reminder', async () => {
+  treeId = await createTestTree(diary, { reminderDays: null });
+  await openReminderSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: /Remind me/ }));
+  fireEvent(screen.getAllByLabelText('Remind me').at(-1), 'valueChange', 'Weekly', 1);
+
+  expect(await screen.findByText(/^Next on .* at 10:00/)).toBeOnTheScreen();
+});
+
 it('cancels the alerts of a muted reminder', async () => {
   await openReminderSheet();
   await waitForAlertCount(2);

@@ -16,6 +16,9 @@ export function describeReminder({ enabled, nextFireAt }: Reminder): string {
 
 /** Names the date of the earliest alert among `reminders`. */
 export function summarizeReminders(reminders: Reminder[]): string {
+  if (reminders.length === 0) {
+    return reminderStrings.summaryNone;
+  }
   const [fireAt] = reminders
     .flatMap(({ enabled, nextFireAt }) => (enabled && nextFireAt !== null ? [nextFireAt] : []))
     .sort();

@@ -67,6 +67,16 @@ export function setTreePrivacy(
   });
 }
 
+export function setReminderInterval(
+  diary: Diary,
+  { treeId, reminderDays }: { treeId: string } & Pick<Tree, 'reminderDays'>,
+): Promise<void> {
+  return writeRecords(diary, async (writer) => {
+    await requireOwnTree(diary, writer, treeId);
+    await writer.update('tree', treeId, { reminderDays });
+  });
+}
+
 /** Mirrors the server, which revokes them on a deletion, a transfer or a keeper's removal. */
 export async function deleteTreeInvites(tx: Transaction, treeId: string): Promise<void> {
   await tx.delete(invites).where(eq(invites.treeId, treeId));

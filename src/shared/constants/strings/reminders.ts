@@ -3,6 +3,8 @@ export const reminderStrings = {
   title: 'Reminders',
   summary: (date: string): string => `Next on ${date}`,
   summaryOff: 'Notifications are off',
+  summaryNone: 'None set',
+  interval: 'Remind me',
   footnote: 'Muting applies to this phone only.',
   kinds: { interval: 'Visit reminder', remembrance: 'Remembrance day' },
   next: (date: string, time: string): string => `Next on ${date} at ${time}`,
