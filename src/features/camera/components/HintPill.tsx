@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/shared/components';
-import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export interface HintPillProps {
@@ -21,7 +21,12 @@ export function HintPill({ icon, label, isSuccess = false }: HintPillProps): Rea
       style={[styles.pill, { backgroundColor: isSuccess ? colors.success : colors.scrim }]}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

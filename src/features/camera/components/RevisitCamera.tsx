@@ -41,7 +41,11 @@ export function RevisitCamera({
   }
 
   function handleSaved(): void {
-    showToast(cameraStrings.note.saved);
+    const compareAction = reference && {
+      label: cameraStrings.note.compare,
+      onPress: () => router.push(`/tree/${tree.id}/compare?then=${reference.visit.id}`),
+    };
+    showToast(cameraStrings.note.saved, compareAction);
     router.dismissTo(`/tree/${tree.id}`);
   }
 

@@ -104,6 +104,15 @@ describe('a capture', () => {
     return (await listVisitCovers(diary, treeId)).at(-1).visit;
   }
 
+  it('offers to compare the new photo with the earlier one', async () => {
+    await openCamera();
+    await saveVisit('');
+
+    await pressButton('Compare now');
+
+    expect(await screen.findByRole('button', { name: 'Share then & now' })).toBeOnTheScreen();
+  });
+
   it('becomes a visit with its time, place, direction and note', async () => {
     diary.platform.location.emit({ ...SPOT, accuracyMeters: 4 });
     await openCamera();

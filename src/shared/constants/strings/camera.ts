@@ -43,6 +43,7 @@ export const cameraStrings = {
     placeholder: 'First buds, a fallen branch, who came along…',
     save: 'Save visit',
     saved: 'Visit saved',
+    compare: 'Compare now',
     retake: 'Retake',
     discardTitle: 'Discard this photo?',
     discardMessage: 'The photo and its note won’t be added to your diary.',
