@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/shared/components';
 import { shellStrings } from '@/shared/constants/strings/shell';
-import { sizes, spacing } from '@/shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 const TABS = [
@@ -18,8 +18,6 @@ const TABS = [
   { routeName: 'following', label: shellStrings.tabs.following, Glyph: Heart },
 ];
 const SELECTED_ICON_STROKE = 2.4;
-/** Four labels share one line, even at a width of 320 pt. */
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
@@ -64,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Text
                 variant="small"
                 color={color}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
                 style={isSelected && styles.selectedLabel}
               >
                 {label}

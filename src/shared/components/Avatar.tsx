@@ -32,7 +32,9 @@ export function Avatar({ name, imageUrl, size = 24 }: AvatarProps): ReactElement
       >
         {initial.toUpperCase()}
       </Text>
-      {imageUrl ? <Image source={imageUrl} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {imageUrl ? (
+        <Image source={imageUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ColorName, radii, spacing } from '../constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, type ColorName, radii, spacing } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,7 +28,12 @@ export function Badge({ label, tone = 'accent', icon, style }: BadgeProps): Reac
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
       {icon && <Icon icon={icon} color={content} size={13} />}
-      <Text variant={tone === 'onPhoto' ? 'caption' : 'small'} color={content} style={styles.label}>
+      <Text
+        variant={tone === 'onPhoto' ? 'caption' : 'small'}
+        color={content}
+        maxFontSizeMultiplier={tone === 'onPhoto' ? MAX_OVERLAY_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, radii, sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,9 +34,17 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
   const isError = tone === 'danger';
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        hasLargeText && styles.wrapping,
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
       <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={content} size={18} />
       <Text
         role={isError ? 'alert' : undefined}
@@ -47,7 +56,10 @@ export function Banner({
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, hasLargeText && styles.actionBelow]}
+        >
           <Text variant="captionStrong" color={content} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -61,10 +73,11 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
+  wrapping: { flexWrap: 'wrap' },
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
@@ -72,5 +85,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  actionBelow: { width: '100%', maxWidth: '100%', paddingBottom: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -59,7 +59,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     minWidth: sizes.touchTarget,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Text } from './Text';
 
 export interface LargeTitleProps {
@@ -13,9 +14,10 @@ export interface LargeTitleProps {
 
 /** The one large title of a screen. It has no horizontal margin of its own. */
 export function LargeTitle({ title, subtitle, trailing, style }: LargeTitleProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.row}>
+      <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
         <Text role="heading" variant="display" style={styles.title}>
           {title}
         </Text>
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flex: 1, paddingTop: spacing.xs },
+  wrappingRow: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, paddingTop: spacing.xs },
 });

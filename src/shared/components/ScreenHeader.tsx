@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '../constants/strings/common';
-import { sizes, spacing } from '../constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '../constants/theme';
 import { useGoBack } from '../hooks/useGoBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -39,7 +39,13 @@ export function ScreenHeader({
         />
       </View>
       {title !== undefined && (
-        <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

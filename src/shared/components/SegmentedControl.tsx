@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { Option } from '../types/option';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
@@ -36,7 +38,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !hasLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <Text
@@ -56,7 +58,8 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.control },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,18 +32,20 @@ export function SettingsRow({
   isDisabled = false,
 }: SettingsRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'text';
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && !hasLargeText && <Icon icon={icon} color={color} />}
       <View style={styles.labels}>
         <Text color={color}>{label}</Text>
+        {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

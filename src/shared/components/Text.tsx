@@ -4,8 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
-/** Display text is large already, and at 200% one word would not fit a line. */
-const MAX_DISPLAY_FONT_SCALE = 1.4;
+/** Headings are large already. Like the system's own, they grow less, so that a word fits a line. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.4,
+  title: 1.6,
+  cardTitle: 1.7,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -23,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant]}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -72,7 +72,7 @@ export function PhotoImage({
           loading={isAnimated ? 'lazy' : 'eager'}
           onDisplay={onLoadEnd}
           onError={isRemote ? () => addFailedUri(uri) : onLoadEnd}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

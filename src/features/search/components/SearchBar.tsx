@@ -6,7 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { searchStrings } from '@/shared/constants/strings/search';
-import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useTheme } from '@/shared/hooks/useTheme';
 
@@ -48,7 +48,7 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
         {text !== '' && <IconButton icon={X} label={searchStrings.clear} onPress={clearText} />}
       </View>
       <Touchable onPress={goBack} style={styles.cancel}>
-        <Text maxFontSizeMultiplier={1.4}>{commonStrings.cancel}</Text>
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>{commonStrings.cancel}</Text>
       </Touchable>
     </View>
   );

@@ -8,7 +8,7 @@ import { PhotoImage } from '@/features/photos';
 import type { VisitCover } from '@/features/visits';
 import { Icon, Text, Touchable } from '@/shared/components';
 import { timelapseStrings as strings } from '@/shared/constants/strings/timelapse';
-import { opacities, radii, spacing } from '@/shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
@@ -59,7 +59,11 @@ export function VisitSelector({
             </View>
           )}
         </View>
-        <Text variant="small" color={isChosen ? 'text' : 'textSecondary'}>
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          color={isChosen ? 'text' : 'textSecondary'}
+        >
           {formatLocalDate(visit.takenAtLocal, 'monthYearShort')}
         </Text>
       </Touchable>

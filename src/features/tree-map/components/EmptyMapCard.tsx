@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, RingsMark, Text } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
 import { shadows, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 export function EmptyMapCard(): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
-      <RingsMark size={84} ringCount={3} icon={Sprout} />
+      {!hasLargeText && <RingsMark size={84} ringCount={3} icon={Sprout} />}
       <View style={styles.text}>
         <Text role="heading" variant="cardTitle">
           {treeMapStrings.emptyTitle}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
-import { radii, shadows, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_OVERLAY_FONT_SCALE, radii, shadows, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export function MapTopBar(): ReactElement {
@@ -18,7 +18,12 @@ export function MapTopBar(): ReactElement {
         style={[styles.search, { backgroundColor: colors.surface }]}
       >
         <Icon icon={Search} color="textSecondary" size={18} />
-        <Text color="textSecondary" numberOfLines={1} style={styles.label}>
+        <Text
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {treeMapStrings.search}
         </Text>
       </Touchable>

@@ -9,6 +9,7 @@ import { DueBadge, type TreeSummary } from '@/features/trees';
 import { Card, IconButton, Text, Touchable } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
 import { durationsMs, radii, shadows, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 export interface TreePreviewCardProps {
   summary: TreeSummary;
@@ -16,6 +17,7 @@ export interface TreePreviewCardProps {
 
 export function TreePreviewCard({ summary }: TreePreviewCardProps): ReactElement {
   const { tree, cover, visitCount } = summary;
+  const hasLargeText = useHasLargeText();
   return (
     <Animated.View entering={FadeInDown.duration(durationsMs.short)}>
       <Card style={styles.card}>
@@ -24,7 +26,7 @@ export function TreePreviewCard({ summary }: TreePreviewCardProps): ReactElement
           onPress={() => router.push(`/tree/${tree.id}`)}
           style={styles.link}
         >
-          <PhotoImage photo={cover} style={styles.photo} />
+          {!hasLargeText && <PhotoImage photo={cover} style={styles.photo} />}
           <View style={styles.details}>
             <Text variant="title" numberOfLines={2}>
               {tree.name}

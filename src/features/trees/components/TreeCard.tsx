@@ -18,9 +18,10 @@ const PHOTO_ASPECT_RATIO = 0.86;
 export interface TreeCardProps {
   summary: TreeSummary;
   currentYear: number;
+  isFullWidth: boolean;
 }
 
-export function TreeCard({ summary, currentYear }: TreeCardProps): ReactElement {
+export function TreeCard({ summary, currentYear, isFullWidth }: TreeCardProps): ReactElement {
   const { tree, lastVisit, cover } = summary;
   const dueLabel = useDueLabel(summary);
   const dateStyle = lastVisit?.takenAtLocal.startsWith(`${currentYear}`)
@@ -36,23 +37,17 @@ export function TreeCard({ summary, currentYear }: TreeCardProps): ReactElement 
       style={styles.card}
     >
       <View>
-        <PhotoImage photo={cover} style={styles.photo} />
+        <PhotoImage photo={cover} style={[styles.photo, isFullWidth && styles.fullWidthPhoto]} />
         {dueLabel !== null && <Badge label={dueLabel} style={styles.badge} />}
       </View>
       <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
         {tree.name}
       </Text>
-      <View style={styles.details}>
-        {tree.species !== null && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.species}>
-            {tree.species}
-          </Text>
-        )}
-        <Text variant="caption" color="textSecondary" style={styles.date}>
-          {tree.species !== null && '\u00a0· '}
-          {date ?? treeStrings.noVisits}
-        </Text>
-      </View>
+      <Text variant="caption" color="textSecondary">
+        {tree.species !== null && `${tree.species}\u00a0· `}
+        {/* The date moves to the next line as a whole. */}
+        {date?.replaceAll(' ', '\u00a0') ?? treeStrings.noVisits}
+      </Text>
     </Touchable>
   );
 }
@@ -69,10 +64,8 @@ export function TreeCardSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: TREE_CARD_GAP / 2, paddingBottom: spacing.lg },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.card },
+  fullWidthPhoto: { aspectRatio: 4 / 3 },
   badge: { position: 'absolute', top: 10, left: 10 },
   name: { marginTop: spacing.sm },
-  details: { flexDirection: 'row' },
-  species: { flexShrink: 1 },
-  date: { maxWidth: '100%', flexShrink: 0 },
   textSkeleton: { width: '70%', height: 20, marginBottom: 21 },
 });

@@ -7,6 +7,7 @@ import type { Tree } from '@/lib/db';
 import { Icon, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import { getDefaultPlaceName } from '../utils/placeName';
 
@@ -20,6 +21,7 @@ export interface TreeHeadingProps {
 
 export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   const { name, species, placeName, privacy } = tree;
+  const hasLargeText = useHasLargeText();
   const isLongName = name.length > MAX_DISPLAY_NAME_LENGTH;
   const place =
     placeName !== null && placeName === getDefaultPlaceName(tree)
@@ -28,11 +30,15 @@ export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
 
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant={isLongName ? 'title' : 'display'} style={styles.name}>
+      <View style={!hasLargeText && styles.titleRow}>
+        <Text
+          role="heading"
+          variant={isLongName ? 'title' : 'display'}
+          style={!hasLargeText && styles.name}
+        >
           {name}
         </Text>
-        <View style={[styles.privacy, !isLongName && styles.privacyBesideDisplay]}>
+        <View style={[styles.privacy, !isLongName && !hasLargeText && styles.privacyBesideDisplay]}>
           <Icon icon={privacy === 'private' ? Lock : Globe} color="textSecondary" size={14} />
           <Text variant="caption" color="textSecondary">
             {strings.privacy[privacy]}

@@ -13,6 +13,7 @@ import { usePreference } from '@/lib/preferences/hooks';
 import { IconButton, LargeTitle, QueryBoundary, Screen, StateView } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 
 import { DraftBanner } from '../components/DraftBanner';
@@ -50,6 +51,7 @@ export function TreeListScreen({
     placeholderData: keepPreviousData,
   });
   const refreshControl = useRefreshControl(onRefresh);
+  const columnCount = useHasLargeText() ? 1 : 2;
   const isEmpty = pages.data?.length === 0;
   const subtitle = counts ? strings.subtitle(counts.treeCount, counts.dueCount) : '\u00a0';
   const openAddTree = (): void => router.push('/add');
@@ -101,9 +103,15 @@ export function TreeListScreen({
               // A new order starts at the top.
               key={loadedSortOrder}
               data={summaries}
-              numColumns={2}
+              numColumns={columnCount}
               keyExtractor={({ tree }) => tree.id}
-              renderItem={({ item }) => <TreeCard summary={item} currentYear={now.getFullYear()} />}
+              renderItem={({ item }) => (
+                <TreeCard
+                  summary={item}
+                  currentYear={now.getFullYear()}
+                  isFullWidth={columnCount === 1}
+                />
+              )}
               maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={pages.loadNextPage}
               onEndReachedThreshold={2}

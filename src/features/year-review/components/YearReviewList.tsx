@@ -6,6 +6,7 @@ import { useDiaryPages } from '@/lib/diary/useDiaryPages';
 import { Skeleton, Text } from '@/shared/components';
 import { yearReviewStrings } from '@/shared/constants/strings/yearReview';
 import { radii, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { YearReview } from '../services/yearReview';
 import { listYearTrees } from '../services/yearTrees';
@@ -23,6 +24,7 @@ export interface YearReviewListProps {
 }
 
 export function YearReviewList({ review }: YearReviewListProps): ReactElement {
+  const columnCount = useHasLargeText() ? 2 : 3;
   const pages = useDiaryPages(['yearTrees', review.year], (diary, range) =>
     listYearTrees(diary, review.year, range),
   );
@@ -42,7 +44,7 @@ export function YearReviewList({ review }: YearReviewListProps): ReactElement {
   return (
     <FlashList
       data={pages.data}
-      numColumns={3}
+      numColumns={columnCount}
       keyExtractor={(tree) => tree.id}
       renderItem={({ item }) => <YearTreeTile tree={item} />}
       ListHeaderComponent={summary}
