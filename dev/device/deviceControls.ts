@@ -5,7 +5,7 @@ import { type Href, router } from 'expo-router';
 import { runDiaryHandover } from '@/features/account/services/diaryHandover';
 import { getSessionUserId, sessionStore } from '@/features/session/core';
 import { syncDiary } from '@/features/sync/core';
-import { trees } from '@/lib/db';
+import { photos, trees } from '@/lib/db';
 import { type Diary, openDiary } from '@/lib/diary';
 import type { Platform } from '@/lib/platform';
 
@@ -30,6 +30,8 @@ export interface DeviceControls {
   /** Syncs now, and resolves when no row or file is left to transfer. */
   syncNow(): Promise<void>;
   getTreeId(name: string): Promise<string>;
+  /** Deletes the full-size file of one photo, and keeps its row. */
+  deleteOneOriginal(): Promise<void>;
 }
 
 declare global {
@@ -70,6 +72,14 @@ export function exposeDeviceControls(platform: Platform): void {
         throw new Error(`The diary has no tree named ${name}`);
       }
       return tree.id;
+    },
+    async deleteOneOriginal() {
+      const { database, files } = await openSessionDiary();
+      const photo = await database.read.select().from(photos).get();
+      if (!photo?.localPath) {
+        throw new Error('The diary has no photo with a localPath');
+      }
+      await files.delete(photo.localPath);
     },
   };
 }

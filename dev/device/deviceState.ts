@@ -43,6 +43,8 @@ export interface DeviceState {
   settingsOpenCount: number;
   freeByteCount: number;
   clockOffsetMs: number;
+  /** The system's text size, where 2 is 200%. Read at launch. */
+  fontScale: number;
   /** What the camera sees at `SAMPLE_HEADING_DEG` and a pitch of 0. */
   cameraSceneUrl: string;
   notifications: ScheduledNotification[];
@@ -90,6 +92,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   settingsOpenCount: 0,
   freeByteCount: 32_000_000_000,
   clockOffsetMs: 0,
+  fontScale: 1,
   notifications: [],
   pendingTapPath: null,
   libraryItems: [],

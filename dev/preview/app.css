@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A browser would scroll a sheet's container to a field that takes focus as the sheet slides in. */
+div[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 /* react-native-web draws an old Android switch and ignores `thumbColor` while it is on. */
 div:has(> input[role='switch']) {
   width: 51px !important;

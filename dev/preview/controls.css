@@ -114,3 +114,9 @@ button {
 button:hover {
   background: #e0d9c8;
 }
+
+button.primary {
+  padding: 9px 8px;
+  background: #2c4a39;
+  color: #fffcf6;
+}

@@ -1,6 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { createRoot } from 'react-dom/client';
+import { useStore } from 'zustand';
 
+import { deviceStore } from '../device/deviceStore';
 import { startFileServiceWorker } from '../device/startFileServiceWorker';
 import { DiaryControls } from './controls/DiaryControls';
 import { SelectField } from './controls/fields';
@@ -21,6 +23,12 @@ function Preview(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [sizeName, setSizeName] = useState<SizeName>('390 × 844');
   const [colorScheme, setColorScheme] = useState('light');
+  const fontScale = useStore(deviceStore, (state) => state.fontScale);
+
+  function setTextSize(percentage: string): void {
+    deviceStore.setState({ fontScale: parseInt(percentage, 10) / 100 });
+    frameRef.current?.contentWindow?.location.reload();
+  }
 
   return (
     <main>
@@ -39,6 +47,12 @@ function Preview(): ReactElement {
             value={sizeName}
             options={Object.keys(SCREEN_SIZES) as SizeName[]}
             onChange={setSizeName}
+          />
+          <SelectField
+            label="Text size"
+            value={`${fontScale * 100}%`}
+            options={['100%', '150%', '200%']}
+            onChange={setTextSize}
           />
           <SelectField
             label="Appearance"

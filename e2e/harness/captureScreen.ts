@@ -27,9 +27,13 @@ async function captureSettledScreen(page: Page, path: string): Promise<void> {
 }
 
 /** Writes screenshots/<spec name>/<name>-light.png and -dark.png. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  colorSchemes: ('dark' | 'light')[] = ['dark', 'light'],
+): Promise<void> {
   const directory = `screenshots/${basename(test.info().file, '.spec.ts')}`;
-  for (const colorScheme of ['dark', 'light'] as const) {
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await captureSettledScreen(page, `${directory}/${name}-${colorScheme}.png`);
   }

@@ -6,7 +6,7 @@ import { DEVICE_STORAGE_KEY, FRAMELESS_COOKIE } from '../../dev/constants';
 import { createPermissions, type DeviceState } from '../../dev/device/deviceState';
 import type { SampleTree } from '../../dev/samples/sampleTree';
 import { type DevicePatch, Phone } from './Phone';
-import { PREVIEW_URL, SCREEN_WIDTH } from './settings';
+import { FONT_SCALE, PREVIEW_URL, SCREEN_WIDTH } from './settings';
 
 export interface PhoneOptions {
   /** The route to start on. */
@@ -28,6 +28,7 @@ function buildLocalStorage(options: PhoneOptions): { name: string; value: string
   const state: Partial<DeviceState> = {
     pendingTrees: trees,
     clockOffsetMs: time === undefined ? 0 : time.getTime() - Date.now(),
+    fontScale: FONT_SCALE,
     ...device,
     permissions: {
       ...createPermissions(isFreshInstall ? 'requestable' : 'granted'),

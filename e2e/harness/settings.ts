@@ -7,3 +7,5 @@ export const FIRST_PORT = Number(process.env.E2E_PORT ?? 8090);
 export const PREVIEW_URL = RUNNING_PREVIEW_URL ?? `http://localhost:${FIRST_PORT}`;
 
 export const SCREEN_WIDTH = Number(process.env.SCREEN_WIDTH ?? 390);
+
+export const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);

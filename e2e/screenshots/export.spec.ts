@@ -63,3 +63,33 @@ test('export, archive and recently deleted', async ({ openPhone }) => {
   await chooseArchive(newPhone, archive.bytes);
   await captureWithText(newPhone, 'Diary restored', 'archive-restored');
 });
+
+test('export that is stopped, and with a missing photo', async ({ openPhone }) => {
+  const phone = await openPhone({ trees: SAMPLE_TREES.slice(6, 9), path: '/export' });
+  const { page } = phone;
+
+  // Holding back the third photo keeps the count on screen.
+  const releaseRead = await page.evaluateHandle(() => {
+    const readBlob = Blob.prototype.arrayBuffer;
+    let release = () => {};
+    const gate = new Promise<void>((resolve) => (release = resolve));
+    Blob.prototype.arrayBuffer = async function () {
+      await (window.device.getState().libraryItems.length === 2 && gate);
+      return readBlob.call(this);
+    };
+    return release;
+  });
+  await pressButton(phone, 'Export to gallery');
+  await captureWithText(phone, '2 of 5 photos', 'gallery-counting');
+  await pressButton(phone, 'Cancel');
+  await releaseRead.evaluate((release) => release());
+  await captureWithText(phone, 'Export stopped', 'gallery-stopped');
+
+  await page.evaluate(() => window.device.deleteOneOriginal());
+  await phone.navigate('/settings');
+  await pressButton(phone, 'Export photos');
+  await pressButton(phone, 'Export to gallery');
+  await captureWithText(phone, 'can’t be found', 'gallery-missing');
+  await pressButton(phone, 'Leave out');
+  await captureWithText(phone, '4 photos exported', 'gallery-left-out');
+});

@@ -47,7 +47,13 @@ export function DiaryControls({ frameRef }: DiaryControlsProps): ReactElement {
     <>
       <section>
         <h2>Leafback preview</h2>
-        <button onClick={loadSampleDiary}>Load the sample diary</button>
+        <p>
+          This is the phone app, with these panels in place of the phone’s hardware. Start a diary
+          of your own, or look around one with {SAMPLE_TREES.length} trees.
+        </p>
+        <button className="primary" onClick={loadSampleDiary}>
+          Load the sample diary
+        </button>
         <button onClick={() => frameRef.current?.contentWindow?.location.reload()}>
           Restart the app
         </button>
