@@ -31,6 +31,7 @@ test('five screens side by side', async ({ openPhone, browser }) => {
   const { page } = phone;
 
   await page.getByRole('button', { name: 'Show my location' }).click();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
   await page.getByRole('button', { name: OAK.name, exact: true }).click();
   await expect(page.getByRole('button', { name: `Open ${OAK.name}` })).toBeVisible();
   await captureScreen(page, 'map', ['light']);
@@ -38,6 +39,7 @@ test('five screens side by side', async ({ openPhone, browser }) => {
   await page.getByRole('tab', { name: 'Trees' }).click();
   await page.getByRole('radio', { name: 'Due date' }).click();
   await expect(page.getByRole('button', { name: /^The hill cherry, / })).toBeInViewport();
+  await expect(page.getByText(/^12 trees/)).toBeVisible();
   await captureScreen(page, 'list', ['light']);
 
   await phone.openTree(OAK.name);
