@@ -6,6 +6,11 @@ const [SAMPLE_TREE] = SAMPLE_TREES;
 const TREE = { ...SAMPLE_TREE, visits: SAMPLE_TREE.visits.slice(0, 2) };
 
 async function captureAt({ page }: Phone, text: string | RegExp, name: string) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
+
+async function captureCentered({ page }: Phone, text: string | RegExp, name: string) {
   await page
     .getByText(text)
     .last()
@@ -31,8 +36,8 @@ test('memberships', async ({ openPhone }) => {
   await addVisit(keeper, 'Brought the children.');
   await keeper.page.getByText('Visit saved').waitFor({ state: 'hidden' });
   await captureScreen(keeper.page, 'tree-keeper');
-  await captureAt(keeper, /^Kept by/, 'tree-keeper-members');
-  await captureAt(keeper, 'Brought the children.', 'tree-keeper-timeline');
+  await captureCentered(keeper, /^Kept by/, 'tree-keeper-members');
+  await captureCentered(keeper, 'Brought the children.', 'tree-keeper-timeline');
   await clickButton(keeper, /^Kept by/);
   await captureAt(keeper, 'Leave tree', 'keepers');
   await clickButton(keeper, 'Leave tree');
@@ -52,7 +57,7 @@ test('memberships', async ({ openPhone }) => {
   await owner.syncNow();
   await captureAt(owner, 'Invite keepers', 'invite');
   await owner.setState({ network: 'offline' });
-  await captureAt(owner, 'Hide my visits from the public', 'invite-offline');
+  await captureCentered(owner, 'Hide my visits from the public', 'invite-offline');
   await owner.setState({ network: 'wifi' });
   await clickButton(owner, 'Revoke');
   await captureAt(owner, 'Revoke this link?', 'revoke');
@@ -67,7 +72,7 @@ test('memberships', async ({ openPhone }) => {
   await owner.openTree(TREE.name);
   await clickButton(owner, 'Tree options');
   await clickButton(owner, 'Delete tree');
-  await captureAt(owner, 'Hand it to a keeper instead', 'delete-tree');
+  await captureAt(owner, /1 visit was added by other people/, 'delete-tree');
   await clickButton(owner, 'Hand it to a keeper instead');
   await captureAt(owner, /Choose who looks after/, 'hand-over');
   await clickButton(owner, /^Maya/);

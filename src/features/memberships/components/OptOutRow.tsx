@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Tree } from '@/lib/db';
 import { useDiaryMutation, useDiaryQuery } from '@/lib/diary/hooks';
@@ -21,15 +21,28 @@ export function OptOutRow({ tree, member }: OptOutRowProps): ReactElement {
   const { data: isQueued = false } = useDiaryQuery(['isOptOutQueued', tree.id], (diary) =>
     isOptOutQueued(diary, tree.id),
   );
+  // A native switch snaps back unless its value changes before the write has been read again.
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  if (pendingValue === member.isHiddenFromPublic) {
+    setPendingValue(null);
+  }
+
+  function revertChoice(error: Error): void {
+    setPendingValue(null);
+    showErrorToast(error);
+  }
+
+  function saveChoice(isHiddenFromPublic: boolean): void {
+    setPendingValue(isHiddenFromPublic);
+    change.mutate({ treeId: tree.id, isHiddenFromPublic }, { onError: revertChoice });
+  }
 
   return (
     <OptOutSwitch
       isTreePublic={tree.privacy === 'public'}
       isWaitingForNetwork={isQueued && isOffline}
-      value={member.isHiddenFromPublic}
-      onChange={(isHiddenFromPublic) =>
-        change.mutate({ treeId: tree.id, isHiddenFromPublic }, { onError: showErrorToast })
-      }
+      value={pendingValue ?? member.isHiddenFromPublic}
+      onChange={saveChoice}
     />
   );
 }

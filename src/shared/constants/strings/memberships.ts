@@ -7,7 +7,7 @@ export const membershipStrings = {
     title: 'Invite keepers',
     message:
       'Keepers add their own visits, credited to them. Only you can change the tree’s name, story, place and privacy.',
-    noLink: 'A link works for 14 days, for everyone you send it to.',
+    noLink: 'One link works for the whole family, for 14 days.',
     linkNotice: 'Anyone with this link can join, and will see where the tree stands.',
     create: 'Create invite link',
     createAnother: 'Create another link',
