@@ -31,10 +31,8 @@ export function KeeperView({ summary: { tree }, members }: TreeWithMembers): Rea
   const { userId } = useDiary();
   const isOffline = useIsOffline();
   const [isLeaving, setIsLeaving] = useState(false);
-  const { data: unsentPhotoCount = 0 } = useDiaryQuery(
-    ['unsentPhotoCount', tree.id],
-    (diary) => countUnsentPhotos(diary, tree.id),
-    { enabled: isLeaving },
+  const { data: unsentPhotoCount = 0 } = useDiaryQuery(['unsentPhotoCount', tree.id], (diary) =>
+    countUnsentPhotos(diary, tree.id),
   );
   const ownMember = members.find((member) => member.userId === userId);
 

@@ -29,10 +29,8 @@ export function DeleteTreeSheet({
   const goBack = useGoBack('/trees');
   const { control, reset } = useForm({ defaultValues: { name: '' } });
   const typedName = useWatch({ control, name: 'name' });
-  const { data: otherVisitCount = 0 } = useDiaryQuery(
-    ['otherAuthorVisitCount', tree.id],
-    (diary) => countVisitsByOtherAuthors(diary, tree.id),
-    { enabled: isOpen },
+  const { data: otherVisitCount = 0 } = useDiaryQuery(['otherAuthorVisitCount', tree.id], (diary) =>
+    countVisitsByOtherAuthors(diary, tree.id),
   );
   const deletion = useDiaryMutation(async (diary) => {
     await deleteTree(diary, tree.id);
