@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 
-import { useSession } from '@/features/session';
+import { getSessionUserId, useSession } from '@/features/session';
 import { useDiary } from '@/lib/diary/hooks';
 import { useIsOffline } from '@/lib/platform/hooks';
 import { useIsInForeground } from '@/shared/hooks/useIsInForeground';
@@ -26,13 +26,16 @@ export function useRemoteQueryOptions(
   isEnabled = true,
 ): { queryKey: QueryKey; enabled: boolean } {
   const { userId } = useDiary();
-  const { token } = useSession();
+  const session = useSession();
+  // The previous diary stays open for a moment after a change of account.
+  // It must not store the new account's responses.
+  const isDiaryCurrent = getSessionUserId(session) === userId;
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isOffline = useIsOffline();
   return {
-    queryKey: [...key, { userId, isSignedIn: token !== null }],
-    enabled: isEnabled && isFocused && isInForeground && !isOffline,
+    queryKey: [...key, { userId, isSignedIn: session.token !== null }],
+    enabled: isEnabled && isDiaryCurrent && isFocused && isInForeground && !isOffline,
   };
 }
 
