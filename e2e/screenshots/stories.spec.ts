@@ -114,12 +114,14 @@ async function captureFollowing(viewer: Phone) {
 
 async function captureExactStory(viewer: Phone, treeId: string) {
   const { page } = viewer;
-  const request = Promise.withResolvers<Route>();
-  await page.context().route(`**/stories/${treeId}`, request.resolve, { times: 1 });
+  const heldRoutes: Route[] = [];
+  const holdRequest = (route: Route) => void heldRoutes.push(route);
+  await page.context().route(`**/stories/${treeId}`, holdRequest);
   await viewer.navigate(`/s/${treeId}`);
-  const route = await request.promise;
+  await expect.poll(() => heldRoutes.length).toBe(1);
   await captureScreen(page, 'story-loading');
-  await route.abort();
+  await heldRoutes[0].abort();
+  await page.context().unroute(`**/stories/${treeId}`);
   await page.getByText('This didn’t load').waitFor();
   await captureScreen(page, 'story-error');
   await clickButton(viewer, 'Try again');
