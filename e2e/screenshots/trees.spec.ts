@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { paintTreePhoto, type TreePhotoOptions } from '../../dev/painter';
 import { captureScreen, clickButton, expect, SAMPLE_TREES, test } from '../harness';
 

@@ -16,7 +16,7 @@ import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 import { isLiveTree } from './conditions';
 import type { Reader, Transaction } from './database';
 import { DERIVE_COLUMNS, type Entity, ENTITY_TABLES, type EntityRows } from './entities';
-import { type Tree, trees } from './schema';
+import { type Photo, photos, type Tree, trees, visits } from './schema';
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters. */
 export const MAX_ROWS_PER_STATEMENT = 250;
@@ -43,6 +43,17 @@ export function selectLiveTree(reader: Reader, treeId: string): Promise<Tree | u
     .from(trees)
     .where(and(eq(trees.id, treeId), isLiveTree))
     .get();
+}
+
+/** `where` may refer to the photo, to its visit and to that visit's tree. */
+export async function selectPhotos(reader: Reader, where: SQL | undefined): Promise<Photo[]> {
+  const rows = await reader
+    .select({ photo: photos })
+    .from(trees)
+    .innerJoin(visits, eq(visits.treeId, trees.id))
+    .innerJoin(photos, eq(photos.visitId, visits.id))
+    .where(where);
+  return rows.map(({ photo }) => photo);
 }
 
 export async function countRows(reader: Reader, table: SQLiteTable, where?: SQL): Promise<number> {

@@ -2,7 +2,17 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { copyPhotoFiles, filterStoredPhotos } from '@/features/sync/core';
 import { cloneRecords, type SourceVisit } from '@/features/trees/core';
-import { isLiveTree, type Photo, photos, type Tree, trees, users, visits } from '@/lib/db';
+import {
+  isLiveTree,
+  isLiveVisitInTree,
+  type Photo,
+  photos,
+  selectPhotos,
+  type Tree,
+  trees,
+  users,
+  visits,
+} from '@/lib/db';
 import { type Diary, GUEST_USER_ID, openDiary } from '@/lib/diary';
 
 import { copyDrafts } from './mergeGuestDiary';
@@ -14,15 +24,10 @@ interface TreeContent {
 }
 
 /** Includes the photos of detached trees. */
-export async function listLivePhotos(diary: Diary, treeId?: string): Promise<Photo[]> {
+export function listLivePhotos(diary: Diary, treeId?: string): Promise<Photo[]> {
   const isLive = and(isNull(trees.deletedAt), isNull(visits.deletedAt), isNull(photos.deletedAt));
-  const rows = await diary.database.read
-    .select({ photo: photos })
-    .from(trees)
-    .innerJoin(visits, eq(visits.treeId, trees.id))
-    .innerJoin(photos, eq(photos.visitId, visits.id))
-    .where(and(isLive, treeId === undefined ? undefined : eq(trees.id, treeId)));
-  return rows.map(({ photo }) => photo);
+  const isInTree = treeId === undefined ? undefined : eq(trees.id, treeId);
+  return selectPhotos(diary.database.read, and(isLive, isInTree));
 }
 
 async function readTreeContent(diary: Diary, tree: Tree): Promise<TreeContent> {
@@ -30,7 +35,7 @@ async function readTreeContent(diary: Diary, tree: Tree): Promise<TreeContent> {
     .select({ visit: visits, authorName: users.displayName })
     .from(visits)
     .leftJoin(users, eq(users.id, visits.authorId))
-    .where(and(eq(visits.treeId, tree.id), isNull(visits.deletedAt)));
+    .where(isLiveVisitInTree(tree.id));
   return {
     tree,
     visits: visitRows.map(({ visit, authorName }) => ({
@@ -71,10 +76,8 @@ async function isCloned(guest: Diary, source: TreeContent): Promise<boolean> {
 /** Copies what the device holds of `diary`, which stays as it is. A second run continues the first. */
 export async function cloneIntoGuestDiary(diary: Diary): Promise<void> {
   const guest = await openDiary(diary.platform, GUEST_USER_ID);
-  for (const tree of await diary.database.read
-    .select()
-    .from(trees)
-    .where(isNull(trees.deletedAt))) {
+  const treeRows = await diary.database.read.select().from(trees).where(isNull(trees.deletedAt));
+  for (const tree of treeRows) {
     const content = await readTreeContent(diary, tree);
     if (!(await isCloned(guest, content))) {
       await cloneRecords(guest, {

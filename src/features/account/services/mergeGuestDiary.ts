@@ -7,8 +7,8 @@ import {
   type Entity,
   type EntityRows,
   type Photo,
-  photos,
   reminders,
+  selectPhotos,
   selectRows,
   storeRows,
   type Transaction,
@@ -70,12 +70,7 @@ async function copyTree(guest: Diary, target: Diary, tree: Tree): Promise<void> 
   const { read } = guest.database;
   const visitRows = await read.select().from(visits).where(eq(visits.treeId, tree.id));
   const reminderRows = await read.select().from(reminders).where(eq(reminders.treeId, tree.id));
-  const joinedRows = await read
-    .select({ photo: photos })
-    .from(visits)
-    .innerJoin(photos, eq(photos.visitId, visits.id))
-    .where(eq(visits.treeId, tree.id));
-  const photoRows = joinedRows.map(({ photo }) => photo);
+  const photoRows = await selectPhotos(read, eq(trees.id, tree.id));
 
   await copyFiles(guest, target, photoRows);
   const authoredRows = visitRows.map((visit) => ({

@@ -1,8 +1,6 @@
-import { count } from 'drizzle-orm';
-
 import { type Account, saveSession, sessionStore } from '@/features/session/core';
 import { type ApiClient, type ApiSchemas, createApiClient } from '@/lib/api';
-import { trees } from '@/lib/db';
+import { countRows, trees } from '@/lib/db';
 import { type Diary, GUEST_USER_ID, openDiary } from '@/lib/diary';
 import type { Platform } from '@/lib/platform';
 
@@ -31,8 +29,7 @@ export async function requestSignInCode({ platform }: Diary, email: string): Pro
 
 async function countGuestTrees(platform: Platform): Promise<number> {
   const { database } = await openDiary(platform, GUEST_USER_ID);
-  const row = await database.read.select({ treeCount: count() }).from(trees).get();
-  return row?.treeCount ?? 0;
+  return countRows(database.read, trees);
 }
 
 export async function verifySignInCode(

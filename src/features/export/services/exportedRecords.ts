@@ -1,14 +1,19 @@
-import { and, count, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, type SQL } from 'drizzle-orm';
 
-import { isLiveTree, type Photo, photos, trees, visits } from '@/lib/db';
+import {
+  isLivePhotoInVisit,
+  isLiveTree,
+  isLiveVisitInTree,
+  type Photo,
+  photos,
+  trees,
+  visits,
+} from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import type { RecordCounts } from '../types';
 
 const SAMPLE_PHOTO_COUNT = 3;
-
-export const isLiveVisitInTree = and(eq(visits.treeId, trees.id), isNull(visits.deletedAt));
-export const isLivePhotoInVisit = and(eq(photos.visitId, visits.id), isNull(photos.deletedAt));
 
 function isExportedTree(treeId: string | undefined): SQL | undefined {
   return and(isLiveTree, treeId === undefined ? undefined : eq(trees.id, treeId));
@@ -32,8 +37,8 @@ export function listExportedPhotos(diary: Diary, treeId?: string): Promise<Expor
       location: { lat: trees.lat, lng: trees.lng },
     })
     .from(trees)
-    .innerJoin(visits, isLiveVisitInTree)
-    .innerJoin(photos, isLivePhotoInVisit)
+    .innerJoin(visits, isLiveVisitInTree(trees.id))
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
     .where(isExportedTree(treeId))
     .orderBy(visits.takenAt, visits.id, photos.sortIndex);
 }
@@ -51,21 +56,21 @@ export async function getExportSummary(diary: Diary, treeId?: string): Promise<E
   const visitTotal = await read
     .select({ count: count() })
     .from(trees)
-    .innerJoin(visits, isLiveVisitInTree)
+    .innerJoin(visits, isLiveVisitInTree(trees.id))
     .where(isExported)
     .get();
   const photoTotal = await read
     .select({ count: count() })
     .from(trees)
-    .innerJoin(visits, isLiveVisitInTree)
-    .innerJoin(photos, isLivePhotoInVisit)
+    .innerJoin(visits, isLiveVisitInTree(trees.id))
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
     .where(isExported)
     .get();
   const latestPhotos = await read
     .select({ id: photos.id, localPath: photos.localPath, thumbnailPath: photos.thumbnailPath })
     .from(visits)
-    .innerJoin(trees, isLiveVisitInTree)
-    .innerJoin(photos, isLivePhotoInVisit)
+    .innerJoin(trees, isLiveVisitInTree(trees.id))
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
     .where(isExported)
     .orderBy(desc(visits.takenAtLocal))
     .limit(SAMPLE_PHOTO_COUNT);

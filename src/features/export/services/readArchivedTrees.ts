@@ -1,11 +1,19 @@
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 
-import { isLiveTree, photos, type Reader, trees, users, visits } from '@/lib/db';
+import {
+  isLivePhotoInVisit,
+  isLiveTree,
+  isLiveVisitInTree,
+  photos,
+  type Reader,
+  trees,
+  users,
+  visits,
+} from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import { type ArchivedTree, archivedTreeSchema, type ArchivedVisit } from '../schema';
 import { buildPhotoFileName, buildTreeDirectory } from '../utils/archivePaths';
-import { isLivePhotoInVisit, isLiveVisitInTree } from './exportedRecords';
 
 const { id, width, height, contentHash, sourceHash, sortIndex, alignment } =
   getTableColumns(photos);
@@ -20,9 +28,9 @@ async function readArchivedVisits(
   const rows = await reader
     .select({ visit: visits, authorName: users.displayName, photo: PHOTO_COLUMNS })
     .from(trees)
-    .innerJoin(visits, isLiveVisitInTree)
+    .innerJoin(visits, isLiveVisitInTree(trees.id))
     .leftJoin(users, and(eq(users.id, visits.authorId), ne(users.id, userId)))
-    .leftJoin(photos, isLivePhotoInVisit)
+    .leftJoin(photos, isLivePhotoInVisit(visits.id))
     .where(eq(trees.id, treeId))
     .orderBy(visits.takenAt, visits.id, photos.sortIndex);
 

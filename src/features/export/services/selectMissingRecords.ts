@@ -1,9 +1,8 @@
 import type { SourceTree, SourceVisit } from '@/features/trees/core';
-import { isLiveTree, photos, trees, visits } from '@/lib/db';
+import { isLivePhotoInVisit, isLiveTree, isLiveVisitInTree, photos, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import type { ArchivedPhoto, ArchivedTree, ArchivedVisit } from '../schema';
-import { isLivePhotoInVisit, isLiveVisitInTree } from './exportedRecords';
 
 export interface MissingRecords {
   trees: SourceTree[];
@@ -52,8 +51,8 @@ async function buildDiaryIndex({ database, userId }: Diary): Promise<DiaryIndex>
       sourceHash: photos.sourceHash,
     })
     .from(trees)
-    .innerJoin(visits, isLiveVisitInTree)
-    .leftJoin(photos, isLivePhotoInVisit)
+    .innerJoin(visits, isLiveVisitInTree(trees.id))
+    .leftJoin(photos, isLivePhotoInVisit(visits.id))
     .where(isLiveTree);
   for (const visit of visitRows) {
     index.visits.set(visit.id, visit).set(getVisitKey(visit), visit);

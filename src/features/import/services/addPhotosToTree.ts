@@ -1,7 +1,7 @@
-import { and, between, eq, isNull, max } from 'drizzle-orm';
+import { and, between, eq, max } from 'drizzle-orm';
 
 import { groupPhotosByDay, insertVisit, requireLiveTree } from '@/features/visits/core';
-import { type CapturedPhoto, photos, type RecordWriter, visits } from '@/lib/db';
+import { type CapturedPhoto, isLiveVisitInTree, photos, type RecordWriter, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { getLocalDay } from '@/shared/utils/localTime';
 
@@ -22,9 +22,8 @@ export async function addPhotosToTree(
       .where(
         and(
           between(visits.takenAtLocal, `${day}T00:00:00`, `${day}T23:59:59`),
-          eq(visits.treeId, treeId),
+          isLiveVisitInTree(treeId),
           eq(visits.authorId, diary.userId),
-          isNull(visits.deletedAt),
         ),
       )
       .groupBy(visits.id)

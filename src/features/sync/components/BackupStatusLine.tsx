@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -10,8 +11,7 @@ import { usePlatform } from '@/lib/platform/hooks';
 import { Icon, ProgressBar, Skeleton, Text } from '@/shared/components';
 import { syncStrings } from '@/shared/constants/strings/sync';
 import { spacing, typography } from '@/shared/constants/theme';
-import { formatLocalDate } from '@/shared/utils/formatDate';
-import { getDeviceCaptureTime, getLocalDay } from '@/shared/utils/localTime';
+import { formatInstant } from '@/shared/utils/formatDate';
 
 import { useBackupStatus } from '../hooks/useBackupStatus';
 
@@ -24,9 +24,7 @@ const ICONS = {
 };
 
 function formatSyncTime(syncedAt: string, now: Date): string {
-  const { takenAtLocal: localTime } = getDeviceCaptureTime(new Date(syncedAt));
-  const isToday = getLocalDay(localTime) === getLocalDay(getDeviceCaptureTime(now).takenAtLocal);
-  return formatLocalDate(localTime, isToday ? 'time' : 'medium');
+  return formatInstant(syncedAt, isSameDay(syncedAt, now) ? 'time' : 'medium');
 }
 
 export function BackupStatusLine(): ReactElement {

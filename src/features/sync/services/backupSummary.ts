@@ -1,7 +1,6 @@
-import { and, count, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
-import { drafts, ENTITY_TABLES, photos, queuedRequests, trees, visits } from '@/lib/db';
+import { countRows, drafts, ENTITY_TABLES, photos, queuedRequests, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import { readSyncState } from './syncState';
@@ -22,19 +21,10 @@ export interface BackupSummary {
   missingOriginalCount: number;
 }
 
-async function countRows(diary: Diary, table: SQLiteTable, where?: SQL): Promise<number> {
-  const row = await diary.database.read
-    .select({ rowCount: count() })
-    .from(table)
-    .where(where)
-    .get();
-  return row?.rowCount ?? 0;
-}
-
 export async function countPendingChanges(diary: Diary): Promise<number> {
-  let pendingCount = await countRows(diary, queuedRequests);
+  let pendingCount = await countRows(diary.database.read, queuedRequests);
   for (const table of Object.values(ENTITY_TABLES)) {
-    pendingCount += await countRows(diary, table, isNotNull(table.pendingGroups));
+    pendingCount += await countRows(diary.database.read, table, isNotNull(table.pendingGroups));
   }
   return pendingCount;
 }
@@ -51,13 +41,13 @@ async function countUnsavedPhotos(diary: Diary): Promise<number> {
     .from(visits)
     .where(inArray(visits.treeId, detachedTreeIds));
   const isDetachedUpload = and(inArray(photos.visitId, visitIds), isNotNull(photos.remoteKey));
-  const detachedCount = await countRows(diary, photos, isDetachedUpload);
+  const detachedCount = await countRows(read, photos, isDetachedUpload);
   return detachedCount + draftRows.flatMap((draft) => draft.photos).length;
 }
 
 export async function getBackupSummary(diary: Diary): Promise<BackupSummary> {
   const countPhotos = (...conditions: (SQL | undefined)[]): Promise<number> =>
-    countRows(diary, photos, and(...conditions));
+    countRows(diary.database.read, photos, and(...conditions));
   const hasFailedPermanently = and(eq(photos.uploadState, 'failed'), isNull(photos.nextUploadAt));
   const isUploaded = isNotNull(photos.remoteKey);
   return {

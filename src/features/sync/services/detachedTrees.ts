@@ -1,7 +1,7 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 
 import { cloneRecords } from '@/features/trees/core';
-import { type Photo, photos, type Tree, trees, visits } from '@/lib/db';
+import { type Photo, photos, selectPhotos, type Tree, trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { syncStrings } from '@/shared/constants/strings/sync';
 import { UserFacingError } from '@/shared/utils/errors';
@@ -25,13 +25,8 @@ export function listDetachedTrees(diary: Diary): Promise<DetachedTree[]> {
     .groupBy(trees.id);
 }
 
-async function listTreePhotos(diary: Diary, treeId: string): Promise<Photo[]> {
-  const rows = await diary.database.read
-    .select({ photo: photos })
-    .from(visits)
-    .innerJoin(photos, eq(photos.visitId, visits.id))
-    .where(and(eq(visits.treeId, treeId), isNull(photos.deletedAt)));
-  return rows.map(({ photo }) => photo);
+function listPhotosToKeep({ database }: Diary, treeId: string): Promise<Photo[]> {
+  return selectPhotos(database.read, and(eq(trees.id, treeId), isNull(photos.deletedAt)));
 }
 
 /** Rejects, and changes nothing, if access to the tree has returned in the meantime. */
@@ -46,7 +41,7 @@ async function getDetachedTree(diary: Diary, treeId: string): Promise<Tree> {
 
 /** "Keep as my own tree". Returns the id of the new tree. */
 export async function keepDetachedTree(diary: Diary, treeId: string): Promise<string> {
-  const download = await downloadMissingOriginals(diary, await listTreePhotos(diary, treeId));
+  const download = await downloadMissingOriginals(diary, await listPhotosToKeep(diary, treeId));
   if (download.isInterrupted) {
     throw new UserFacingError(syncStrings.photosNotDownloaded(download.missingCount));
   }
@@ -56,7 +51,7 @@ export async function keepDetachedTree(diary: Diary, treeId: string): Promise<st
     trees: [await getDetachedTree(diary, treeId)],
     visits: await diary.database.read.select().from(visits).where(eq(visits.treeId, treeId)),
     // A photo that is still missing no longer exists on the server either.
-    photos: await filterStoredPhotos(diary, await listTreePhotos(diary, treeId)),
+    photos: await filterStoredPhotos(diary, await listPhotosToKeep(diary, treeId)),
     storeFiles: (photo, newPhotoId) => copyPhotoFiles(diary, photo, diary, newPhotoId),
     async writeMore({ tx }) {
       const isStillDetached = and(eq(trees.id, treeId), eq(trees.isDetached, true));

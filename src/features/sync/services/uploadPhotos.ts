@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 
 import { ApiError, type ApiSchemas } from '@/lib/api';
@@ -8,7 +9,7 @@ import type { SyncContext } from './syncContext';
 
 const RETRY_DELAYS_MINUTES = [1, 5];
 const MAX_RETRY_DELAY_MINUTES = 30;
-const MS_PER_MINUTE = 60_000;
+
 /** Matches the API's error body. A proxy's error page says nothing about the file. */
 const ERROR_CODE_PATTERN = /^\{"code":"(\w+)"/;
 
@@ -24,7 +25,7 @@ async function updatePhoto(diary: Diary, photoId: string, patch: Partial<Photo>)
 
 function scheduleRetry(diary: Diary, photo: Photo): Promise<void> {
   const delayMinutes = RETRY_DELAYS_MINUTES[photo.uploadAttemptCount] ?? MAX_RETRY_DELAY_MINUTES;
-  const retryAt = new Date(diary.platform.clock.getNow().getTime() + delayMinutes * MS_PER_MINUTE);
+  const retryAt = addMinutes(diary.platform.clock.getNow(), delayMinutes);
   return updatePhoto(diary, photo.id, {
     uploadState: 'failed',
     uploadAttemptCount: photo.uploadAttemptCount + 1,

@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 
+import { deletePhotoFiles } from '@/features/photos/core';
 import { type Draft, drafts, type RecordWriter } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { getLocalDay, replaceLocalDay, resolveCaptureTime } from '@/shared/utils/localTime';
@@ -63,8 +64,7 @@ export async function discardDraft(diary: Diary, draftId: string): Promise<void>
     tx.delete(drafts).where(eq(drafts.id, draftId)).returning(),
   );
   for (const { file } of draft?.photos ?? []) {
-    await diary.files.delete(file.localPath);
-    await diary.files.delete(file.thumbnailPath);
+    await deletePhotoFiles(diary, file);
   }
 }
 

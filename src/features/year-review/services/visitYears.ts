@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { isLiveVisit, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
