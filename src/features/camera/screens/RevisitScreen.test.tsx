@@ -1,3 +1,4 @@
+import { pressButton } from '@test/screenActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
@@ -44,10 +45,6 @@ function renderRevisit() {
 async function openCamera() {
   await renderRevisit();
   await screen.findByRole('button', { name: 'Take photo', disabled: false });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function createRecoveredDraft() {

@@ -1,6 +1,15 @@
 import { and, count, desc, eq, isNull } from 'drizzle-orm';
 
-import { isLiveTree, memberships, photos, trees, users, visits } from '@/lib/db';
+import {
+  isLivePhotoInVisit,
+  isLiveTree,
+  isLiveVisitInTree,
+  memberships,
+  photos,
+  trees,
+  users,
+  visits,
+} from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 
@@ -30,7 +39,7 @@ export async function listMembers({ database }: Diary, treeId: string): Promise<
   const authorRows = await database.read
     .select({ authorId: visits.authorId, visitCount: count() })
     .from(visits)
-    .where(and(eq(visits.treeId, treeId), isNull(visits.deletedAt)))
+    .where(isLiveVisitInTree(treeId))
     .groupBy(visits.authorId);
   const visitCounts = new Map(authorRows.map((row) => [row.authorId, row.visitCount]));
 
@@ -57,13 +66,12 @@ export function listSharedTrees({ database, userId }: Diary): Promise<SharedTree
 
 /** Counts the user's photos of the tree that the server does not have. */
 export async function countUnsentPhotos(diary: Diary, treeId: string): Promise<number> {
-  const isOwnVisit = and(eq(visits.treeId, treeId), eq(visits.authorId, diary.userId));
-  const isLive = and(isNull(visits.deletedAt), isNull(photos.deletedAt));
+  const isOwnVisit = and(isLiveVisitInTree(treeId), eq(visits.authorId, diary.userId));
   const row = await diary.database.read
     .select({ photoCount: count() })
     .from(visits)
-    .innerJoin(photos, eq(photos.visitId, visits.id))
-    .where(and(isOwnVisit, isLive, isNull(photos.remoteKey)))
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
+    .where(and(isOwnVisit, isNull(photos.remoteKey)))
     .get();
   return row?.photoCount ?? 0;
 }

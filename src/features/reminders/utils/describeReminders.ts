@@ -1,16 +1,11 @@
 import { reminderStrings } from '@/shared/constants/strings/reminders';
-import { type DateStyle, formatLocalDate } from '@/shared/utils/formatDate';
-import { getDeviceCaptureTime } from '@/shared/utils/localTime';
+import { formatInstant } from '@/shared/utils/formatDate';
 
 import type { Reminder } from '../types';
 
-function formatFireAt(fireAt: string, style: DateStyle): string {
-  return formatLocalDate(getDeviceCaptureTime(new Date(fireAt)).takenAtLocal, style);
-}
-
 export function describeReminder({ enabled, nextFireAt }: Reminder): string {
   return enabled && nextFireAt !== null
-    ? reminderStrings.next(formatFireAt(nextFireAt, 'medium'), formatFireAt(nextFireAt, 'time'))
+    ? reminderStrings.next(formatInstant(nextFireAt, 'medium'), formatInstant(nextFireAt, 'time'))
     : reminderStrings.muted;
 }
 
@@ -24,5 +19,5 @@ export function summarizeReminders(reminders: Reminder[]): string {
     .sort();
   return fireAt === undefined
     ? reminderStrings.muted
-    : reminderStrings.summary(formatFireAt(fireAt, 'dayMonth'));
+    : reminderStrings.summary(formatInstant(fireAt, 'dayMonth'));
 }
