@@ -215,7 +215,7 @@
 }
 .map-area text {
   fill: var(--text);
-  font: 500 28px var(--serif);
+  font: 500 24px var(--serif);
   text-anchor: middle;
   dominant-baseline: central;
 }

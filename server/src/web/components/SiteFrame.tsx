@@ -19,7 +19,7 @@ export function SiteHeader({ viewer, signInNextPath }: SiteHeaderProps): JSX.Ele
         Leafback
       </a>
       <nav aria-label="Account">
-        {viewer && (
+        {viewer?.displayName && (
           <>
             <a href="/diary">My diary</a>
             <a href="/diary/account" aria-label="Account">

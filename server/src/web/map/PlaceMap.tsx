@@ -46,7 +46,7 @@ export function PlaceMap({ location }: { location: StoryLocation }): JSX.Element
           ) : (
             <g class="map-area">
               <circle r={(radiusMeters / 1000) * INSET.unitsPerKm} />
-              <text>{(2 * radiusMeters) / 1000} km</text>
+              <text>{(2 * radiusMeters) / 1000} km wide</text>
             </g>
           )}
         </g>
