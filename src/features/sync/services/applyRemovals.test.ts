@@ -209,3 +209,30 @@ it('downloads a file that has gone missing before it keeps a detached tree', asy
 
   expect(await keeper.diary.files.listFiles('photos')).toHaveLength(2);
 });
+
+it('offers a visit that an offline device added to a tree after its deletion', async () => {
+  const { first, second, treeId } = await createSyncedPair(server);
+  await first.update('tree', treeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  second.platform.clock.advance(60_000);
+  await createTestVisit(second.diary, treeId);
+
+  await second.sync();
+
+  expect(await listDetachedTrees(second.diary)).toMatchObject([{ visitCount: 1 }]);
+});
+
+it('undoes a move into a tree that another device had deleted', async () => {
+  const { first, second, treeId, visitId } = await createSyncedPair(server);
+  const deletedTreeId = await createTestTree(second.diary);
+  await second.sync();
+  await first.sync();
+  await first.update('tree', deletedTreeId, { deletedAt: DELETED_AT });
+  await first.sync();
+  second.platform.clock.advance(60_000);
+  await second.update('visit', visitId, { treeId: deletedTreeId });
+
+  await second.sync();
+
+  expect(await second.readVisits()).toMatchObject([{ treeId }]);
+});

@@ -18,10 +18,16 @@ export function getVisitAccess(state: PushState, visit: VisitRecord): ContentAcc
   return { ...getPushAccess(state, tree), isAuthor: visit.authorId === state.userId };
 }
 
-function findParentRejection(state: PushState, treeId: string): Rejection | null {
+/** `addedAt` is when the visit was created in the tree, or moved into it. */
+function findParentRejection(state: PushState, treeId: string, addedAt: string): Rejection | null {
   const tree = state.trees.get(treeId);
   if (!tree) return state.trees.purgedIds.has(treeId) ? DELETED : NOT_FOUND;
-  return findAccessRejection(getPushAccess(state, tree));
+  const accessRejection = findAccessRejection(getPushAccess(state, tree));
+  if (accessRejection) return accessRejection;
+
+  // A visit added after the deletion, on a device that had not heard of it, would be purged unseen.
+  const { deletedAt, updatedAt } = tree.groups.deletion;
+  return deletedAt !== null && addedAt > updatedAt ? DELETED : null;
 }
 
 /** An alignment refers to the frame of one tree, so it means nothing in another. */
@@ -39,12 +45,8 @@ function createVisit(state: PushState, change: VisitChange): Rejection | null {
   if (state.visits.purgedIds.has(change.id)) return DELETED;
   const { parent, capture, note, deletion } = change.groups;
   if (!parent || !capture || !note || !deletion) return NOT_FOUND;
-  const rejection = findParentRejection(state, parent.treeId);
+  const rejection = findParentRejection(state, parent.treeId, change.createdAt);
   if (rejection) return rejection;
-
-  // A visit made after the deletion, on a device that had not heard of it, would be purged unseen.
-  const treeDeletion = state.trees.getRequired(parent.treeId).groups.deletion;
-  if (treeDeletion.deletedAt !== null && change.createdAt > treeDeletion.updatedAt) return DELETED;
 
   state.visits.set({
     ...change,
@@ -80,7 +82,8 @@ function updateVisit(state: PushState, visit: VisitRecord, change: VisitChange):
     );
   }
   if (updated.groups.parent.treeId !== visit.groups.parent.treeId) {
-    const rejection = findParentRejection(state, updated.groups.parent.treeId);
+    const { treeId, updatedAt } = updated.groups.parent;
+    const rejection = findParentRejection(state, treeId, updatedAt);
     if (rejection) return rejection;
     clearAlignments(state, updated);
   }
