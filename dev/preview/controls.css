@@ -120,3 +120,14 @@ button.primary {
   background: #2c4a39;
   color: #fffcf6;
 }
+
+/* The browser's "No file chosen" never changes, because the files move to the library at once. */
+input[type='file'] {
+  color: transparent;
+}
+
+::file-selector-button {
+  width: 100%;
+  color: #22362b;
+  font-weight: 600;
+}

@@ -38,7 +38,7 @@ export async function visitMainScreens(
   await pressButton(OAK.name);
   await inspectAtText('map', '3 visits');
   await inspectRoute('tree-list', '/trees', 'Bur oak');
-  await inspectRoute('year-review', '/review', /in trees$/);
+  await inspectRoute('year-review', '/review', 'trees met');
   await inspectAtText('year-review-end', 'Every tree you met');
   await phone.navigate('/search');
   await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('oak');

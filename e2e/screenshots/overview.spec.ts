@@ -23,7 +23,8 @@ async function buildOverviewHtml(): Promise<string> {
 test('five screens side by side', async ({ openPhone, browser }) => {
   test.slow();
   const phone = await openPhone({
-    trees: SAMPLE_TREES,
+    // The pine's pin would be half hidden by the preview card.
+    trees: SAMPLE_TREES.filter(({ name }) => name !== 'Lookout pine'),
     time: new Date('2026-11-08T11:00:00Z'),
     device: { headingDeg: 100, pitchDeg: -4 },
     context: { deviceScaleFactor: 1.5 },
@@ -31,7 +32,6 @@ test('five screens side by side', async ({ openPhone, browser }) => {
   const { page } = phone;
 
   await page.getByRole('button', { name: 'Show my location' }).click();
-  await page.getByRole('button', { name: 'Zoom in' }).click();
   await page.getByRole('button', { name: OAK.name, exact: true }).click();
   await expect(page.getByRole('button', { name: `Open ${OAK.name}` })).toBeVisible();
   await captureScreen(page, 'map', ['light']);
@@ -39,7 +39,7 @@ test('five screens side by side', async ({ openPhone, browser }) => {
   await page.getByRole('tab', { name: 'Trees' }).click();
   await page.getByRole('radio', { name: 'Due date' }).click();
   await expect(page.getByRole('button', { name: /^The hill cherry, / })).toBeInViewport();
-  await expect(page.getByText(/^12 trees/)).toBeVisible();
+  await expect(page.getByText(/^11 trees/)).toBeVisible();
   await captureScreen(page, 'list', ['light']);
 
   await phone.openTree(OAK.name);

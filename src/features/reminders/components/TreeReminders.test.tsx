@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestDiary, createTestTree, type TestDiary } from '@test/factories';
+import { createTestDiary, createTestTree, createTestVisit, type TestDiary } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
 const MEMORIAL = {
@@ -38,6 +38,7 @@ it('shows the date of the next alert on the Tree Page', async () => {
 
 it('sets the interval of a tree that has no reminder', async () => {
   treeId = await createTestTree(diary, { reminderDays: null });
+  await createTestVisit(diary, treeId);
   await openReminderSheet();
 
   fireEvent.press(screen.getByRole('button', { name: /Remind me/ }));

@@ -3,7 +3,7 @@ export const reminderStrings = {
   title: 'Reminders',
   summary: (date: string): string => `Next on ${date}`,
   summaryOff: 'Notifications are off',
-  summaryNone: 'None set',
+  summaryNone: 'None scheduled',
   interval: 'Remind me',
   footnote: 'Muting applies to this phone only.',
   kinds: { interval: 'Visit reminder', remembrance: 'Remembrance day' },
