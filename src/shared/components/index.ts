@@ -13,6 +13,7 @@ export * from './IconButton';
 export * from './ImmersiveTheme';
 export * from './LargeTitle';
 export * from './LinkField';
+export * from './OfflineView';
 export * from './OptionSheet';
 export * from './PickerRow';
 export * from './ProgressBar';

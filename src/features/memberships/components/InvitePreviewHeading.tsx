@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PhotoImage } from '@/features/photos';
 import { UserAvatar } from '@/features/session';
 import { Text } from '@/shared/components';
+import { commonStrings } from '@/shared/constants/strings/common';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
@@ -23,7 +24,7 @@ export function InvitePreviewHeading({ preview }: InvitePreviewHeadingProps): Re
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const { name, species, isMemorial, isMember, owner, coverUrl } = preview;
-  const ownerName = owner.displayName ?? membershipStrings.unnamed;
+  const ownerName = owner.displayName ?? commonStrings.unnamedPerson;
   const details = [species, isMemorial && strings.memorial].filter(Boolean).join(' · ');
 
   return (

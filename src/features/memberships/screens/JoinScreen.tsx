@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { useSession } from '@/features/session';
 import { useIsOffline, usePlatform } from '@/lib/platform/hooks';
-import { QueryBoundary, Screen, ScreenHeader, StateView } from '@/shared/components';
+import { OfflineView, QueryBoundary, Screen, ScreenHeader } from '@/shared/components';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 
 import { InvalidInviteView } from '../components/InvalidInviteView';
@@ -37,7 +36,7 @@ export function JoinScreen(): ReactElement {
   return (
     <Screen layout="fixed" header={<ScreenHeader title={strings.title} leading="close" />}>
       {isOffline ? (
-        <StateView icon={CloudOff} title={strings.offlineTitle} message={strings.offlineMessage} />
+        <OfflineView message={strings.offlineMessage} />
       ) : (
         <QueryBoundary query={preview}>{() => null}</QueryBoundary>
       )}

@@ -11,7 +11,7 @@ import {
   visits,
 } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
-import { membershipStrings } from '@/shared/constants/strings/memberships';
+import { commonStrings } from '@/shared/constants/strings/common';
 
 export interface Member {
   userId: string;
@@ -45,7 +45,7 @@ export async function listMembers({ database }: Diary, treeId: string): Promise<
 
   return rows.map(({ membership: { userId, role, isHiddenFromPublic }, name, avatarUrl }) => ({
     userId,
-    name: name || membershipStrings.unnamed,
+    name: name || commonStrings.unnamedPerson,
     avatarUrl,
     role,
     isHiddenFromPublic,

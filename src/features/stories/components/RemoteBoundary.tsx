@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/lib/platform/hooks';
-import { QueryBoundary, type QueryBoundaryProps, StateView } from '@/shared/components';
+import {
+  OfflineView,
+  QueryBoundary,
+  type QueryBoundaryProps,
+  StateView,
+} from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 
 import { isNotFoundError } from '../services/publicContent';
@@ -22,13 +26,7 @@ export function RemoteBoundary<Data>({ notFound, ...props }: RemoteBoundaryProps
     return <StateView icon={SearchX} {...notFound} action={treesAction} />;
   }
   if (props.query.data === undefined && isOffline) {
-    return (
-      <StateView
-        icon={CloudOff}
-        title={storyStrings.offlineTitle}
-        message={storyStrings.offlineMessage}
-      />
-    );
+    return <OfflineView message={storyStrings.offlineMessage} />;
   }
   return <QueryBoundary {...props} />;
 }

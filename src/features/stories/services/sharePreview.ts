@@ -2,10 +2,12 @@ import { and, count, desc, eq, isNull, notInArray } from 'drizzle-orm';
 
 import { getTreeSummary } from '@/features/trees/core';
 import {
+  isCoverPhoto,
+  isLivePhotoInVisit,
+  isLiveVisitInTree,
   memberships,
   type Photo,
   photos,
-  selectCoverPhotoId,
   type Tree,
   users,
   visits,
@@ -35,11 +37,7 @@ export async function getSharePreview(diary: Diary, treeId: string): Promise<Sha
     .select({ userId: memberships.userId })
     .from(memberships)
     .where(and(eq(memberships.treeId, treeId), eq(memberships.isHiddenFromPublic, true)));
-  const isShown = and(
-    eq(visits.treeId, treeId),
-    isNull(visits.deletedAt),
-    notInArray(visits.authorId, hiddenUserIds),
-  );
+  const isShown = and(isLiveVisitInTree(treeId), notInArray(visits.authorId, hiddenUserIds));
 
   const authors = await read
     .select({ id: visits.authorId, displayName: users.displayName, visitCount: count() })
@@ -51,15 +49,15 @@ export async function getSharePreview(diary: Diary, treeId: string): Promise<Sha
   const [newest] = await read
     .select({ cover: photos })
     .from(visits)
-    .innerJoin(photos, eq(photos.id, selectCoverPhotoId(visits.id)))
+    .innerJoin(photos, isCoverPhoto)
     .where(isShown)
     .orderBy(desc(visits.takenAt), desc(visits.id))
     .limit(1);
   const [waiting] = await read
     .select({ photoCount: count() })
     .from(visits)
-    .innerJoin(photos, eq(photos.visitId, visits.id))
-    .where(and(isShown, isNull(photos.deletedAt), isNull(photos.remoteKey)));
+    .innerJoin(photos, isLivePhotoInVisit(visits.id))
+    .where(and(isShown, isNull(photos.remoteKey)));
 
   const shownVisitCount = authors.reduce((total, { visitCount }) => total + visitCount, 0);
   const isPrivacyUnsent = tree.pendingGroups?.includes('privacy') ?? false;

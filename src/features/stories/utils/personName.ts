@@ -1,8 +1,8 @@
-import { storyStrings } from '@/shared/constants/strings/stories';
+import { commonStrings } from '@/shared/constants/strings/common';
 
 import type { Person } from '../types';
 
 /** An account has no name until its first sign-in is complete. */
 export function getPersonName({ displayName }: Pick<Person, 'displayName'>): string {
-  return displayName ?? storyStrings.person.unnamed;
+  return displayName ?? commonStrings.unnamedPerson;
 }

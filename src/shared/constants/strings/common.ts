@@ -14,6 +14,8 @@ export const commonStrings = {
   tryAgain: 'Try again',
   openSettings: 'Open settings',
   you: 'You',
+  unnamedPerson: 'Someone',
+  offlineTitle: 'You’re offline',
   loadFailedTitle: 'This didn’t load',
   unknownError: 'Something went wrong. Please try again.',
   diskFullError: 'This phone is out of storage. Free up some space, then try again.',

@@ -2,7 +2,6 @@ import { formatCount } from '../../utils/formatNumber';
 
 export const membershipStrings = {
   action: 'Invite',
-  unnamed: 'Someone',
   invite: {
     title: 'Invite keepers',
     message:
@@ -102,7 +101,6 @@ export const membershipStrings = {
     invalidTitle: 'This invite is no longer valid.',
     invalidMessage: 'It has expired or was revoked. Ask the tree’s owner for a new link.',
     invalidAction: 'Go to my diary',
-    offlineTitle: 'You’re offline',
     offlineMessage: 'The invite opens here as soon as you’re back online.',
     offline: 'You’re offline. You can join once you’re back online.',
   },

@@ -74,7 +74,6 @@ export const storyStrings = {
     photoNotFoundTitle: 'Photo not found',
   },
   person: {
-    unnamed: 'Someone',
     follow: 'Follow',
     following: 'Following',
     storyCount: (count: number, hasMore: boolean): string =>
@@ -153,7 +152,6 @@ export const storyStrings = {
     confirm: 'Sign in',
     cancel: 'Not now',
   },
-  offlineTitle: 'You’re offline',
   offlineMessage: 'This will load as soon as you’re connected again.',
   moreFailed: 'The rest didn’t load.',
   goToTrees: 'Go to my trees',
