@@ -1,15 +1,15 @@
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/client.ts';
 import { invites } from '../../db/schema/invites.ts';
-import { trees, visits, type TreeRow } from '../../db/schema/trees.ts';
+import { trees, type TreeRow } from '../../db/schema/trees.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { StoredObject } from '../../storage/objectStore.ts';
 import { hashToken } from '../../tokens.ts';
 import { addMember } from '../members/service.ts';
-import { hasOptedOut, isBlocked } from '../permissions/publicConditions.ts';
+import { isBlocked, isVisibleInInvite } from '../permissions/publicConditions.ts';
 import { canReadTree } from '../permissions/rules.ts';
 import { findTreeAccess } from '../permissions/service.ts';
 import { openPhotoFile } from '../photos/service.ts';
@@ -36,10 +36,7 @@ async function getOpenInvite(
     .select({
       tree: trees,
       owner: PERSON_COLUMNS,
-      // A link's holder is no member yet, so the public opt-out applies.
-      coverPhotoId: selectCoverPhotoId(
-        and(isNull(visits.deletedAt), not(hasOptedOut(visits.authorId))),
-      ),
+      coverPhotoId: selectCoverPhotoId(isVisibleInInvite),
       expiresAt: invites.expiresAt,
     })
     .from(invites)

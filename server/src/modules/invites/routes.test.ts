@@ -4,6 +4,7 @@ import { buildDeletion, buildRestoration, buildVisit } from '../../../test/chang
 import { createSharedTree, createVisit } from '../../../test/scenarios.ts';
 import { pullRecord, pushAccepted } from '../../../test/syncClient.ts';
 import { createTestServer, type TestUser } from '../../../test/testServer.ts';
+import { takeDown } from '../moderation/reports.ts';
 import { DAY_MS } from '../../time.ts';
 import { createdInviteSchema } from './schemas.ts';
 
@@ -71,6 +72,15 @@ describe('an invite', () => {
     await keeper.request('PUT', `/trees/${tree.id}/membership`, {
       json: { isHiddenFromPublic: true },
     });
+
+    expect((await server.request('GET', `/invites/${invite.token}/cover`)).status).toBe(404);
+  });
+
+  it('does not show a photo that was taken down as its cover', async () => {
+    const { owner, tree, invite } = await createInvitation();
+    const { visit } = await createVisit(owner, tree.id);
+
+    await takeDown(server.dependencies, { targetType: 'visit', targetId: visit.id });
 
     expect((await server.request('GET', `/invites/${invite.token}/cover`)).status).toBe(404);
   });

@@ -26,7 +26,7 @@ export function isBlocked(viewerId: string | null, userId: PgColumn): SQL<boolea
 }
 
 /** Holds when the user has opted out of the public output of the row of `trees`. */
-export function hasOptedOut(userId: PgColumn): SQL<boolean> {
+function hasOptedOut(userId: PgColumn): SQL<boolean> {
   return sql`(${userId} IN (
     SELECT ${memberships.userId} FROM ${memberships}
     WHERE ${memberships.treeId} = ${trees.id} AND ${memberships.isHiddenFromPublic}
@@ -60,6 +60,12 @@ export function isVisibleInStory(viewerId: string | null): SQL<boolean> {
 export function isVisibleVisit(viewerId: string | null): SQL<boolean> {
   return sql`(${isVisibleTree(viewerId)} AND ${isVisibleInStory(viewerId)})`;
 }
+
+/** A link's holder is no member yet, so opt-outs and takedowns apply, though privacy does not. */
+export const isVisibleInInvite: SQL<boolean> = sql`(
+  ${isVisibleInStory(null)}
+  AND NOT ${isTakenDown('story', trees.id)} AND NOT ${isTakenDown('person', trees.ownerId)}
+)`;
 
 /** Blocks do not apply, since anyone can fetch the file without signing in. */
 export const isPublicPhoto: SQL<boolean> = sql`(${isVisibleVisit(null)} AND ${isLivePhoto})`;
