@@ -28,8 +28,8 @@ export function isInYear(year: number): SQL {
   return sql`(${visits.takenAtLocal} >= ${`${year}`} and ${visits.takenAtLocal} < ${`${year + 1}`})`;
 }
 
-/** From 1 to 12. */
-export const visitMonth = sql<number>`cast(substr(${visits.takenAtLocal}, 6, 2) as integer)`;
+/** Unlike `id`, the rowid is in every index, so selecting it reads no table row. */
+export const visitRowId = sql<number>`${visits}.rowid`;
 
 // Drizzle omits table names in a single-table select list, so use these subqueries in a join
 // condition or a where clause, where a column argument keeps its table name.

@@ -22,7 +22,7 @@ import { type Photo, photos, type Tree, trees, visits } from './schema';
 export const MAX_ROWS_PER_STATEMENT = 250;
 
 /** `column IN (values)` with one bound parameter, so that `values` can have any length. */
-export function isInList(column: Column | SQL, values: string[]): SQL {
+export function isInList(column: Column | SQL, values: string[] | number[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

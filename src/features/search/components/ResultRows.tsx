@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
-import type { TreeSummary } from '@/features/trees';
 import { Text, Touchable } from '@/shared/components';
 import { radii, spacing } from '@/shared/constants/theme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
-import type { VisitMatch } from '../services/searchDiary';
+import type { TreeMatch } from '../services/matchingTrees';
+import type { VisitMatch } from '../services/matchingVisits';
 import { describeTreeMatch } from '../utils/describeTreeMatch';
 import { HighlightedText } from './HighlightedText';
 
@@ -18,18 +18,18 @@ function openResult(href: Href): void {
 }
 
 export interface TreeResultRowProps {
-  summary: TreeSummary;
+  match: TreeMatch;
   terms: string[];
 }
 
 export function TreeResultRow({
-  summary: { tree, cover },
+  match: { tree, thumbnailPath },
   terms,
 }: TreeResultRowProps): ReactElement {
   const description = describeTreeMatch(tree, terms);
   return (
     <Touchable onPress={() => openResult(`/tree/${tree.id}`)} style={styles.row}>
-      <PhotoImage photo={cover} style={styles.photo} />
+      <PhotoImage photo={{ thumbnailPath, localPath: null }} style={styles.photo} />
       <View style={styles.text}>
         <HighlightedText text={tree.name} terms={terms} variant="cardTitle" numberOfLines={2} />
         {description !== '' && (

@@ -2,34 +2,35 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { TreeSummary } from '@/features/trees';
 import { Button, Text } from '@/shared/components';
 import { searchStrings } from '@/shared/constants/strings/search';
 import { spacing } from '@/shared/constants/theme';
 
-import type { SearchResults, VisitMatch } from '../services/searchDiary';
+import type { TreeMatch } from '../services/matchingTrees';
+import type { VisitMatch } from '../services/matchingVisits';
+import type { SearchResults } from '../services/searchDiary';
 import { TreeResultRow, VisitResultRow } from './ResultRows';
 
 type ListItem = { key: string } & (
   | { kind: 'heading'; title: string }
-  | { kind: 'tree'; summary: TreeSummary }
+  | { kind: 'tree'; match: TreeMatch }
   | { kind: 'moreTrees' }
   | { kind: 'visit'; visit: VisitMatch }
 );
 
-function buildListItems({ trees, treeCount, visits, visitCount }: SearchResults): ListItem[] {
+function buildListItems(results: SearchResults): ListItem[] {
+  const { trees, treeCount, visits, visitCount, hasUncountedVisits } = results;
   const items: ListItem[] = [];
   if (trees.length > 0) {
     items.push({ key: 'trees', kind: 'heading', title: searchStrings.trees(treeCount) });
-    items.push(
-      ...trees.map((summary) => ({ key: summary.tree.id, kind: 'tree' as const, summary })),
-    );
+    items.push(...trees.map((match) => ({ key: match.tree.id, kind: 'tree' as const, match })));
   }
   if (trees.length < treeCount) {
     items.push({ key: 'moreTrees', kind: 'moreTrees' });
   }
   if (visits.length > 0) {
-    items.push({ key: 'visits', kind: 'heading', title: searchStrings.visits(visitCount) });
+    const title = searchStrings.visits(visitCount, hasUncountedVisits);
+    items.push({ key: 'visits', kind: 'heading', title });
     items.push(...visits.map((visit) => ({ key: visit.id, kind: 'visit' as const, visit })));
   }
   return items;
@@ -65,7 +66,7 @@ export function SearchResultList({
           </Text>
         );
       case 'tree':
-        return <TreeResultRow summary={item.summary} terms={results.terms} />;
+        return <TreeResultRow match={item.match} terms={results.terms} />;
       case 'moreTrees':
         return (
           <Button

@@ -41,7 +41,7 @@ export function useSearch(): Search {
   }
 
   function loadMoreVisits(): void {
-    if (limits.visitLimit < (resultsQuery.data?.visitCount ?? 0)) {
+    if (resultsQuery.data?.visits.length === limits.visitLimit) {
       setLimits({ ...limits, visitLimit: limits.visitLimit + PAGE_SIZE });
     }
   }

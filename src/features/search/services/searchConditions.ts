@@ -1,14 +1,6 @@
-import { and, inArray, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import {
-  belongsToTree,
-  isInYear,
-  isLiveTree,
-  isLiveVisit,
-  trees,
-  visitMonth,
-  visits,
-} from '@/lib/db';
+import { belongsToTree, isInYear, isLiveTree, isLiveVisit, trees, visits } from '@/lib/db';
 
 import { hasPeriod, type SearchFilter } from '../utils/searchQuery';
 
@@ -20,11 +12,13 @@ function containsTerm(text: SQLWrapper, term: string): SQL {
   return sql`instr(${text}, ${term}) > 0`;
 }
 
+/** A pattern match allocates no string, and so scans faster than a comparison with `substr`. */
+function isInMonth(month: number): SQL {
+  return sql`${visits.takenAtLocal} glob ${`????-${`${month}`.padStart(2, '0')}*`}`;
+}
+
 function isInPeriod({ years, months }: SearchFilter): SQL | undefined {
-  return and(
-    or(...years.map(isInYear)),
-    months.length > 0 ? inArray(visitMonth, months) : undefined,
-  );
+  return and(or(...years.map(isInYear)), or(...months.map(isInMonth)));
 }
 
 /** A tree matches if it contains every term, and has a visit in the period. */

@@ -1,6 +1,7 @@
 import { deleteTree } from '@/features/trees/core';
 import { deleteVisit } from '@/features/visits/core';
 import { createTestDiary, createTestTree, createTestVisit, type TestDiary } from '@test/factories';
+import { seedLargeDiary } from '@test/seedLargeDiary';
 
 import type { SearchQuery } from '../utils/searchQuery';
 import { searchDiary } from './searchDiary';
@@ -185,6 +186,27 @@ describe('with visits in several months', () => {
     await deleteTree(diary, treeId);
 
     expect(await search('blossom')).toMatchObject({ treeCount: 0, visitCount: 0 });
+  });
+});
+
+describe('counting visits', () => {
+  const query = { text: '2019 2020 2021 2022 2023 2024 2025 2026', year: null, month: null };
+
+  it.each([
+    [500, false],
+    [501, true],
+  ])('counts 500 of %i matches', async (visitCount, hasUncountedVisits) => {
+    await seedLargeDiary(diary, { treeCount: 5, visitCount });
+
+    expect(await search(query.text)).toMatchObject({ visitCount: 500, hasUncountedVisits });
+  });
+
+  it('lists the matches past the 500th', async () => {
+    await seedLargeDiary(diary, { treeCount: 5, visitCount: 520 });
+
+    const results = await searchDiary(diary, query, { treeLimit: 3, visitLimit: 540 });
+
+    expect([results?.visits.length, results?.visitCount]).toEqual([520, 520]);
   });
 });
 

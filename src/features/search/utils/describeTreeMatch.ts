@@ -4,7 +4,13 @@ import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
 /** Returns the line under a tree's name: the field that matches the most `terms` that the name lacks. */
 export function describeTreeMatch(
-  { name, species, placeName, storyNote, memorial }: Tree,
+  {
+    name,
+    species,
+    placeName,
+    storyNote,
+    memorial,
+  }: Pick<Tree, 'name' | 'species' | 'placeName' | 'storyNote' | 'memorial'>,
   terms: string[],
 ): string {
   const otherTerms = terms.filter((term) => !normalizeSearchText(name).includes(term));

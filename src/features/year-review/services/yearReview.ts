@@ -7,7 +7,6 @@ import {
   isLiveVisitInTree,
   type Photo,
   photos,
-  visitMonth,
   visits,
 } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
@@ -18,6 +17,9 @@ import { isFirstVisitedIn, listYearTrees, type YearTree } from './yearTrees';
 /** Each collage photo is the one nearest to its month, so that the three show different seasons. */
 const COLLAGE_MONTHS = [4, 10, 7];
 const SEASON_COUNT = 4;
+
+/** From 1 to 12. */
+const visitMonth = sql<number>`cast(substr(${visits.takenAtLocal}, 6, 2) as integer)`;
 
 export interface CollagePhoto extends Pick<Photo, 'localPath' | 'thumbnailPath'> {
   visitId: string;

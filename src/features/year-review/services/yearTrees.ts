@@ -1,6 +1,6 @@
 import { and, count, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { isInYear, isLiveVisit, photos, selectCoverPhotoId, trees, visits } from '@/lib/db';
+import { isCoverPhoto, isInYear, isLiveVisit, photos, trees, visitRowId, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 import type { PageRange } from '@/shared/types/paging';
 
@@ -29,9 +29,10 @@ export function listYearTrees(
   const { read } = diary.database;
   const visitCount = count().as('visitCount');
   const lastVisitAt = sql`max(${visits.takenAtLocal})`.as('lastVisitAt');
+  // With max(), SQLite takes the other columns from the row that has the maximum.
+  const lastVisitRowId = visitRowId.as('lastVisitRowId');
   const page = read
-    // With max(), SQLite takes the other columns from the row that has the maximum.
-    .select({ treeId: visits.treeId, lastVisitId: visits.id, visitCount, lastVisitAt })
+    .select({ treeId: visits.treeId, lastVisitRowId, visitCount, lastVisitAt })
     .from(visits)
     .where(and(isInYear(year), isLiveVisit))
     .groupBy(sql`+${visits.treeId}`)
@@ -51,6 +52,7 @@ export function listYearTrees(
     })
     .from(page)
     .innerJoin(trees, eq(trees.id, page.treeId))
-    .leftJoin(photos, eq(photos.id, selectCoverPhotoId(page.lastVisitId)))
+    .innerJoin(visits, eq(visitRowId, page.lastVisitRowId))
+    .leftJoin(photos, isCoverPhoto)
     .orderBy(desc(page.visitCount), desc(page.lastVisitAt), trees.id);
 }

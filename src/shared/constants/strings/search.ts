@@ -7,7 +7,8 @@ export const searchStrings = {
   years: 'Year',
   months: 'Month',
   trees: (count: number): string => `Trees · ${formatNumber(count)}`,
-  visits: (count: number): string => `Visits · ${formatNumber(count)}`,
+  visits: (count: number, hasMore: boolean): string =>
+    `Visits · ${formatNumber(count)}${hasMore ? '+' : ''}`,
   showMoreTrees: 'Show more trees',
   inMemoryOf: (personName: string): string => `In memory of ${personName}`,
   startTitle: 'Find any tree or visit',
