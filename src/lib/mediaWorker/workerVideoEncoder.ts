@@ -6,6 +6,9 @@ import { MediaError, type VideoChunk } from '@/media-worker/protocol';
 
 import type { WorkerClient, WorkerConnection } from './workerClient';
 
+/** One for each stage: the app scales a photo, the worker decodes it, the worker encodes it. */
+const LANE_COUNT = 3;
+
 interface ChunkWriter {
   write(chunk: VideoChunk): void;
   /** Resolves when the queued writes have ended, with the error of the first that failed. */
@@ -47,7 +50,7 @@ async function addPhoto(
   }
 }
 
-/** Two lanes take turns, so one loads and decodes a photo while the other's photo is encoded. */
+/** Each lane takes one photo through all the stages, so that the stages run at the same time. */
 async function sendPhotos(connection: WorkerConnection, job: VideoJob): Promise<void> {
   const loadMutex = new Mutex();
   let nextIndex = 0;
@@ -63,7 +66,7 @@ async function sendPhotos(connection: WorkerConnection, job: VideoJob): Promise<
     }
   }
 
-  await Promise.all([runLane(), runLane()]);
+  await Promise.all(Array.from({ length: LANE_COUNT }, runLane));
 }
 
 async function encodeVideo(connection: WorkerConnection, job: VideoJob): Promise<void> {

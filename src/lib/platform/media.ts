@@ -36,7 +36,7 @@ export interface VideoPhoto {
 export interface VideoJob {
   settings: VideoSettings;
   photoCount: number;
-  /** Called once for each index, in order, at most one photo ahead of the encoder. */
+  /** Called once for each index, in order, at most two photos ahead of the encoder. */
   loadPhoto(index: number): Promise<VideoPhoto>;
   /** The caller closes it. */
   output: FileWriter;

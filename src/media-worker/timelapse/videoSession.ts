@@ -5,56 +5,57 @@ import type { VideoChunk, WorkerInput } from '../protocol';
 import { drawPhoto } from './drawPhoto';
 import { openMp4Writer } from './mp4Writer';
 
+type JpegPhoto = WorkerInput<'addVideoPhoto'>;
+
 export interface VideoSession {
-  addPhoto(photo: WorkerInput<'addVideoPhoto'>): Promise<void>;
+  addPhoto(photo: JpegPhoto): Promise<void>;
   finish(): Promise<void>;
 }
 
-/** Holds three photos at most: the previous one, the current one, and the next as it decodes. */
+/**
+ * Holds three decoded photos at most: the previous one in `frame` until the fade has covered it,
+ * the one in `current`, and the next as it decodes. Later photos wait as JPEGs.
+ */
 export async function startVideoSession(
   settings: VideoSettings,
   sendChunk: (chunk: VideoChunk) => void,
 ): Promise<VideoSession> {
   const frame = createCanvasContext(settings.size);
+  const current = createCanvasContext(settings.size);
   const writer = await openMp4Writer(frame.canvas, settings.framesPerSecond, sendChunk);
-  let previous = createCanvasContext(settings.size);
-  let current = createCanvasContext(settings.size);
   let isFirstPhoto = true;
+  let drawing = Promise.resolve();
   let encoding = Promise.resolve();
+
+  async function replaceCurrentPhoto(
+    photo: JpegPhoto,
+    previousEncoding: Promise<void>,
+  ): Promise<void> {
+    const bitmap = await decodeJpeg(photo.jpegBase64);
+    await previousEncoding;
+    drawPhoto(current, bitmap, photo, settings);
+    bitmap.close();
+  }
 
   async function encodeCurrentPhoto(): Promise<void> {
     const fadeFrameCount = isFirstPhoto ? 0 : settings.crossfadeFrameCount;
+    isFirstPhoto = false;
     for (let index = 0; index < settings.framesPerPhoto; index++) {
-      if (index < fadeFrameCount) {
-        frame.globalAlpha = 1;
-        frame.drawImage(previous.canvas, 0, 0);
-      }
-      // After the fade the canvas already shows the photo.
       if (index <= fadeFrameCount) {
-        frame.globalAlpha = (index + 1) / (fadeFrameCount + 1);
+        // Covering an equal share of what is left at each step makes the fade linear.
+        frame.globalAlpha = 1 / (fadeFrameCount + 1 - index);
         frame.drawImage(current.canvas, 0, 0);
       }
       // One key frame a photo keeps it sharp and the video seekable.
       await writer.addFrame(index === fadeFrameCount);
     }
-    isFirstPhoto = false;
-  }
-
-  async function encodePhoto(
-    photo: WorkerInput<'addVideoPhoto'>,
-    turn: Promise<void>,
-  ): Promise<void> {
-    const bitmap = await decodeJpeg(photo.jpegBase64);
-    await turn;
-    [previous, current] = [current, previous];
-    drawPhoto(current, bitmap, photo, settings);
-    bitmap.close();
-    await encodeCurrentPhoto();
   }
 
   return {
     addPhoto(photo) {
-      encoding = encodePhoto(photo, encoding);
+      const previousEncoding = encoding;
+      drawing = drawing.then(() => replaceCurrentPhoto(photo, previousEncoding));
+      encoding = drawing.then(encodeCurrentPhoto);
       return encoding;
     },
     finish: () => encoding.then(writer.finish),
