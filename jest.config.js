@@ -6,7 +6,6 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 const roots = ['<rootDir>/src'];
-const ES_MODULE_PACKAGES = 'kdbush';
 
 module.exports = {
   testTimeout: 30_000,
@@ -20,7 +19,7 @@ module.exports = {
       // Looking a global up in Jest's sandbox makes pixel loops ten times slower.
       sandboxInjectedGlobals: ['Math'],
       moduleNameMapper,
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}|expo)/)`],
+      transformIgnorePatterns: ['/node_modules/(?!expo/)'],
     },
     {
       displayName: 'screens',
@@ -36,7 +35,7 @@ module.exports = {
           '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|@shopify/flash-list|@gorhom|`),
+        pattern.replace('(?!(', '(?!(@shopify/flash-list|@gorhom|'),
       ),
     },
   ],

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 
 import type { Bounds, Coordinates } from '../types/geo';
 
-const EARTH_RADIUS_METERS = 6_371_009;
+export const EARTH_RADIUS_METERS = 6_371_009;
 const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
 /** Returns the great-circle distance, by the haversine formula. */

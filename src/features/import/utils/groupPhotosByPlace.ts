@@ -1,33 +1,12 @@
-import KDBush from 'kdbush';
-
 import type { Coordinates } from '@/shared/types/geo';
-import { getBoundsAround, getDistanceMeters, wrapLongitude } from '@/shared/utils/geo';
+import { getDistanceMeters, wrapLongitude } from '@/shared/utils/geo';
 
 import type { ExistingTree, ImportGroup, ImportPhoto } from '../types';
+import { createProximitySearch } from './createProximitySearch';
 
 const SAME_TREE_RADIUS_METERS = 25;
 
 type LocatedPhoto = Coordinates & { photo: ImportPhoto };
-
-/** Returns a function that lists the `points` within `SAME_TREE_RADIUS_METERS` of a position. */
-function createProximitySearch<Point extends Coordinates>(
-  points: Point[],
-): (center: Coordinates) => Point[] {
-  const index = new KDBush(points.length, 8);
-  points.forEach(({ lng, lat }) => index.add(lng, lat));
-  index.finish();
-
-  return (center) => {
-    const { west, south, east, north } = getBoundsAround(center, SAME_TREE_RADIUS_METERS);
-    const crossesAntimeridian = west < -180 || east > 180;
-    const indexes = crossesAntimeridian
-      ? index.range(-180, south, 180, north)
-      : index.range(west, south, east, north);
-    return indexes
-      .map((pointIndex) => points[pointIndex] as Point)
-      .filter((point) => getDistanceMeters(center, point) <= SAME_TREE_RADIUS_METERS);
-  };
-}
 
 function listLocatedPhotos(photos: ImportPhoto[]): LocatedPhoto[] {
   return photos.flatMap((photo) => {
@@ -68,7 +47,7 @@ function matchExistingTrees(
   points: LocatedPhoto[],
   trees: ExistingTree[],
 ): { photosByTree: Map<ExistingTree, ImportPhoto[]>; unmatchedPoints: LocatedPhoto[] } {
-  const listNearbyTrees = createProximitySearch(trees);
+  const listNearbyTrees = createProximitySearch(trees, SAME_TREE_RADIUS_METERS);
   const photosByTree = new Map<ExistingTree, ImportPhoto[]>();
   const unmatchedPoints: LocatedPhoto[] = [];
   for (const point of points) {
@@ -88,7 +67,7 @@ function matchExistingTrees(
 
 /** A cluster grows once, around its mean, so an avenue of trees does not chain into one. */
 function clusterPhotos(points: LocatedPhoto[]): ImportPhoto[][] {
-  const listNearbyPoints = createProximitySearch(points);
+  const listNearbyPoints = createProximitySearch(points, SAME_TREE_RADIUS_METERS);
   const unassigned = new Set(points);
   const clusters: ImportPhoto[][] = [];
   for (const seed of unassigned) {

@@ -72,11 +72,6 @@ export const settingsStrings = {
           description: 'Timelapse videos · MPL 2.0',
           url: 'https://github.com/Vanilagy/mediabunny',
         },
-        {
-          name: 'KDBush',
-          description: 'Map clusters · ISC',
-          url: 'https://github.com/mourner/kdbush',
-        },
       ],
     },
   ],
