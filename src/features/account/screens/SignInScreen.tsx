@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<Step>({ name: 'email', email: account?.email ?? '' });
   const completion = useDiaryMutation(completeSignIn);
 
-  function finish(session: VerifiedSession, shouldMerge: boolean): void {
+  function submitSession(session: VerifiedSession, shouldMerge: boolean): void {
     completion.mutate({ session, shouldMerge }, { onSuccess: goBack, onError: showErrorToast });
   }
 
@@ -33,7 +33,7 @@ export function SignInScreen(): ReactElement {
       setStep({ name: 'merge', session });
     } else {
       // A guest without trees may still have an unsaved photo, which comes along.
-      finish(session, account === null);
+      submitSession(session, account === null);
     }
   }
 
@@ -65,7 +65,7 @@ export function SignInScreen(): ReactElement {
         <MergeStep
           email={step.session.user.email}
           treeCount={step.session.offeredTreeCount}
-          onAnswer={(shouldMerge) => finish(step.session, shouldMerge)}
+          onAnswer={(shouldMerge) => submitSession(step.session, shouldMerge)}
         />
       );
   }

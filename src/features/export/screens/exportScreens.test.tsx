@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { deleteVisit } from '@/features/visits/core';
@@ -6,16 +6,13 @@ import { createTestDiary, createTestTree, createTestVisit } from '@test/factorie
 import { createFakePlatform } from '@test/fakes/createFakePlatform';
 import { toFileUri, writeTemporaryFile } from '@test/photoFixtures';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 async function createDiaryWithVisits() {
   const diary = await createTestDiary();
   const treeId = await createTestTree(diary);
   await createTestVisit(diary, treeId);
   return { diary, platform: diary.platform, ...(await createTestVisit(diary, treeId)) };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('offers the settings when the gallery permission is denied', async () => {

@@ -93,7 +93,7 @@ export function createZipWriter(output: Pick<FileWriter, 'append'>, modifiedAt: 
   const centralHeaders: Uint8Array[] = [];
   let offset = 0;
 
-  async function append(bytes: Uint8Array): Promise<void> {
+  async function appendBytes(bytes: Uint8Array): Promise<void> {
     await output.append(bytes);
     offset += bytes.length;
   }
@@ -113,15 +113,15 @@ export function createZipWriter(output: Pick<FileWriter, 'append'>, modifiedAt: 
       ];
       centralHeaders.push(encodeCentralHeader(entryFields, name, offset));
       const header = encodeFields([4, LOCAL_HEADER.signature], ...entryFields, [2, 0]);
-      await append(Uint8Array.from([...header, ...name]));
-      await append(bytes);
+      await appendBytes(Uint8Array.from([...header, ...name]));
+      await appendBytes(bytes);
     },
     async finish() {
       const startOffset = offset;
       for (const header of centralHeaders) {
-        await append(header);
+        await appendBytes(header);
       }
-      await append(encodeEndRecords(centralHeaders.length, startOffset, offset));
+      await appendBytes(encodeEndRecords(centralHeaders.length, startOffset, offset));
     },
   };
 }

@@ -35,15 +35,15 @@ export function GroupPanels({
 }: GroupPanelsProps): ReactElement {
   const { crypto } = usePlatform();
 
-  function close(): void {
+  function closePanel(): void {
     onPanelChange(null);
   }
 
-  function update(patch: GroupPatch): void {
+  function patchGroup(patch: GroupPatch): void {
     onGroupsChange(updateGroup(groups, group.id, patch));
   }
 
-  function move(photoIds: Set<string>, destination: Destination): void {
+  function moveGroupPhotos(photoIds: Set<string>, destination: Destination): void {
     onGroupsChange(
       movePhotos(groups, {
         groupId: group.id,
@@ -59,9 +59,9 @@ export function GroupPanels({
       <GroupMenu
         group={group}
         isOpen={panel === 'menu'}
-        onClose={close}
+        onClose={closePanel}
         onOpen={onPanelChange}
-        onLeaveOut={() => update({ isLeftOut: true })}
+        onLeaveOut={() => patchGroup({ isLeftOut: true })}
         onInclude={() => onGroupsChange(includeGroup(groups, group))}
       />
       <DestinationSheet
@@ -69,21 +69,28 @@ export function GroupPanels({
         source={group}
         groups={groups}
         photoCount={group.photos.length}
-        onSelect={(destination) => move(new Set(group.photos.map(({ id }) => id)), destination)}
-        onClose={close}
+        onSelect={(destination) =>
+          moveGroupPhotos(new Set(group.photos.map(({ id }) => id)), destination)
+        }
+        onClose={closePanel}
       />
       <PinPickerModal
         isVisible={panel === 'pin'}
         initialCoordinates={group.location}
         onConfirm={(location) => {
-          update({ location });
-          close();
+          patchGroup({ location });
+          closePanel();
         }}
-        onCancel={close}
+        onCancel={closePanel}
       />
       {panel === 'photos' && (
         <View style={StyleSheet.absoluteFill}>
-          <GroupPhotos group={group} groups={groups} onMove={move} onClose={close} />
+          <GroupPhotos
+            group={group}
+            groups={groups}
+            onMove={moveGroupPhotos}
+            onClose={closePanel}
+          />
         </View>
       )}
     </>

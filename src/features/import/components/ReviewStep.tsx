@@ -55,7 +55,7 @@ export function ReviewStep({
     }
   }
 
-  function save(): void {
+  function saveGroups(): void {
     const groupWithoutPin = groups.find((group) => getGroupStatus(group) === 'needsPin');
     if (groupWithoutPin === undefined) {
       onSave(groups);
@@ -78,7 +78,7 @@ export function ReviewStep({
             <Button
               label={importStrings.addPhotos(photoCount)}
               isDisabled={photoCount === 0}
-              onPress={save}
+              onPress={saveGroups}
             />
           }
         >

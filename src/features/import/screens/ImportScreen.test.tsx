@@ -12,12 +12,9 @@ import {
   writeTemporaryFile,
 } from '@test/photoFixtures';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 import { listExistingTrees } from '../services/existingTrees';
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 /** Adds one photo for each distance to the library; `null` is a photo with no place. */
 async function createDiaryWithLibrary(distancesMeters: (number | null)[]) {
@@ -34,8 +31,8 @@ async function createDiaryWithLibrary(distancesMeters: (number | null)[]) {
 
 async function importWholeLibrary(diary: TestDiary, url = '/import') {
   await renderApp(diary.platform, url);
-  await press('Select all in June 2026');
-  await press(/^(Continue with|Add) \d+ photo/);
+  await pressButton('Select all in June 2026');
+  await pressButton(/^(Continue with|Add) \d+ photo/);
 }
 
 async function listTreeNames(diary: TestDiary) {
@@ -73,9 +70,9 @@ it('saves the name that is typed in the review', async () => {
 
   fireEvent.press(await screen.findByText('2 visits · near Bath'));
   fireEvent.changeText(await screen.findByLabelText('Name'), ' The lime ');
-  await press('Done');
+  await pressButton('Done');
   await screen.findByText('The lime');
-  await press('Add 3 photos');
+  await pressButton('Add 3 photos');
 
   await screen.findByText('Added 3 photos');
   expect(await listTreeNames(diary)).toEqual(['The lime', 'Tree near Bath']);
@@ -87,13 +84,13 @@ it('names one tree after another, and skips one that is left blank', async () =>
 
   fireEvent.press(await screen.findByText('3 visits · near Bath'));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'The lime');
-  await press('Next tree');
+  await pressButton('Next tree');
   await screen.findByText('The lime');
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next tree' })));
   fireEvent.changeText(screen.getByLabelText('Name'), 'The ash');
-  await press('Done');
+  await pressButton('Done');
   await screen.findByText('The ash');
-  await press('Add 6 photos');
+  await pressButton('Add 6 photos');
 
   await screen.findByText('Added 6 photos');
   expect(await listTreeNames(diary)).toEqual(['The ash', 'The lime', 'Tree near Bath']);
@@ -103,8 +100,8 @@ it('asks what to do with photos that have no place before it adds anything', asy
   const diary = await createDiaryWithLibrary([0, null]);
   await importWholeLibrary(diary);
 
-  await press('Add 2 photos');
-  await press('Leave out');
+  await pressButton('Add 2 photos');
+  await pressButton('Leave out');
 
   expect(await screen.findByRole('button', { name: 'Add 1 photo' })).toBeOnTheScreen();
   expect(await listTreeNames(diary)).toEqual([]);
@@ -112,10 +109,10 @@ it('asks what to do with photos that have no place before it adds anything', asy
 
 it('asks before it discards the changes of a review', async () => {
   await importWholeLibrary(await createDiaryWithLibrary([0, null]));
-  await press(/^New: options/);
-  await press('Leave out');
+  await pressButton(/^New: options/);
+  await pressButton('Leave out');
 
-  await press('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Go back to your photos?')).toBeOnTheScreen();
 });
@@ -125,7 +122,7 @@ it('cancels at once while a photo is still downloading', async () => {
   diary.platform.photoLibrary.getOriginalUri = () => new Promise(() => {});
   await importWholeLibrary(diary);
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Continue with 1 photo' })).toBeOnTheScreen();
 });
@@ -146,7 +143,7 @@ async function importThroughSystemPicker() {
   const uri = toFileUri(getFixturePath('zero-coordinates.jpg'));
   platform.photoLibrary.pickerResult.push({ uri, fileName: 'picked.jpg', fileTimeMs: null });
   await renderApp(platform, '/import');
-  await press('Pick photos instead');
+  await pressButton('Pick photos instead');
   return platform.photoLibrary;
 }
 
@@ -184,7 +181,7 @@ it('shows the photos that are added to a limited selection', async () => {
   await renderApp(platform, '/import');
   await screen.findByText('No photos here yet');
 
-  await press('Choose more');
+  await pressButton('Choose more');
 
   expect(await screen.findByRole('checkbox', { name: /no-offset/ })).toBeOnTheScreen();
 });

@@ -19,14 +19,14 @@ export function useReminderSchedule(): void {
     if (permissionStatus === undefined) {
       return undefined;
     }
-    function rebuild(): void {
+    function startRebuild(): void {
       rebuildSchedule(diary).catch(diary.platform.crashReporter.reportError);
     }
-    const throttledRebuild = throttleCalls(rebuild, REBUILD_INTERVAL_MS);
+    const throttledRebuild = throttleCalls(startRebuild, REBUILD_INTERVAL_MS);
     throttledRebuild.call();
     const unsubscribe = diary.database.subscribe(throttledRebuild.call);
     // Timers stop when the app leaves, and the time zone may have changed when it returns.
-    const appStateSubscription = AppState.addEventListener('change', rebuild);
+    const appStateSubscription = AppState.addEventListener('change', startRebuild);
     return () => {
       unsubscribe();
       appStateSubscription.remove();

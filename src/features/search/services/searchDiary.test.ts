@@ -12,7 +12,7 @@ beforeEach(async () => {
   diary = await createTestDiary();
 });
 
-function search(text: string, chips: Partial<SearchQuery> = {}) {
+function runSearch(text: string, chips: Partial<SearchQuery> = {}) {
   return searchDiary(
     diary,
     { text, year: null, month: null, ...chips },
@@ -21,11 +21,11 @@ function search(text: string, chips: Partial<SearchQuery> = {}) {
 }
 
 async function findTreeNames(text: string, chips?: Partial<SearchQuery>) {
-  return (await search(text, chips))?.trees.map(({ tree }) => tree.name);
+  return (await runSearch(text, chips))?.trees.map(({ tree }) => tree.name);
 }
 
 async function findNotes(text: string, chips?: Partial<SearchQuery>) {
-  return (await search(text, chips))?.visits.map((visit) => visit.note);
+  return (await runSearch(text, chips))?.visits.map((visit) => visit.note);
 }
 
 describe('text', () => {
@@ -101,7 +101,7 @@ describe('text', () => {
   });
 
   it('returns null for a blank query', async () => {
-    expect(await search('  ')).toBeNull();
+    expect(await runSearch('  ')).toBeNull();
   });
 
   it('lists a tree with the word in its name first', async () => {
@@ -170,7 +170,7 @@ describe('with visits in several months', () => {
   });
 
   it('counts the matches beyond the limit', async () => {
-    const results = await search('2024 2025');
+    const results = await runSearch('2024 2025');
 
     expect([results?.visits.length, results?.visitCount]).toEqual([3, 4]);
   });
@@ -185,7 +185,7 @@ describe('with visits in several months', () => {
   it('leaves out a deleted tree and its visits', async () => {
     await deleteTree(diary, treeId);
 
-    expect(await search('blossom')).toMatchObject({ treeCount: 0, visitCount: 0 });
+    expect(await runSearch('blossom')).toMatchObject({ treeCount: 0, visitCount: 0 });
   });
 });
 
@@ -198,7 +198,7 @@ describe('counting visits', () => {
   ])('counts 500 of %i matches', async (visitCount, hasUncountedVisits) => {
     await seedLargeDiary(diary, { treeCount: 5, visitCount });
 
-    expect(await search(query.text)).toMatchObject({ visitCount: 500, hasUncountedVisits });
+    expect(await runSearch(query.text)).toMatchObject({ visitCount: 500, hasUncountedVisits });
   });
 
   it('lists the matches past the 500th', async () => {

@@ -20,7 +20,7 @@ export function BlockSheet({ person, isOpen, onClose }: BlockSheetProps): ReactE
   const queryClient = useQueryClient();
   const block = useDiaryMutation(blockPerson);
 
-  function finish(): void {
+  function confirmBlock(): void {
     onClose();
     showToast(strings.blocked(getPersonName(person)));
     void queryClient.invalidateQueries({ queryKey: remoteQueryKeys.all });
@@ -35,7 +35,7 @@ export function BlockSheet({ person, isOpen, onClose }: BlockSheetProps): ReactE
       isLoading={block.isPending}
       error={block.error}
       isOpen={isOpen}
-      onConfirm={() => block.mutate(person.id, { onSuccess: finish })}
+      onConfirm={() => block.mutate(person.id, { onSuccess: confirmBlock })}
       onClose={onClose}
     />
   );

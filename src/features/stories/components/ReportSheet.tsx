@@ -36,14 +36,14 @@ export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): Reac
   });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
 
-  function finish(): void {
+  function confirmReport(): void {
     onClose();
     reset();
     showToast(strings.sent);
   }
 
   const submit = handleSubmit((values) =>
-    report.mutate({ ...target, ...values }, { onSuccess: finish }),
+    report.mutate({ ...target, ...values }, { onSuccess: confirmReport }),
   );
 
   return (
