@@ -18,9 +18,11 @@ import { shadows, spacing } from '@/shared/constants/theme';
 import { getErrorMessage } from '@/shared/utils/errors';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
+import { useAlignableCovers } from '../hooks/useAlignableCovers';
 import { usePreparedPhotos } from '../hooks/usePreparedPhotos';
 import { type Arrangement, getCardLayout, getDefaultArrangement } from '../utils/cardLayout';
 import { PAIR_SIDES, type PairSide } from '../utils/visitPair';
+import { AlignmentStatus } from './AlignmentStatus';
 import { PhotoStage } from './PhotoStage';
 import { ThenAndNowCard } from './ThenAndNowCard';
 import type { PairSelection } from './VisitPairBoundary';
@@ -35,6 +37,7 @@ const ARRANGEMENT_OPTIONS = (['sideBySide', 'stacked'] as const).map((value) => 
 export function ThenAndNowEditor({ tree, ...selection }: PairSelection): ReactElement {
   const { pair } = selection;
   const cropLayout = getCropLayout([pair.then.cover, pair.now.cover]);
+  const alignableCovers = useAlignableCovers(tree, pair);
   const [chosenArrangement, setChosenArrangement] = useState<Arrangement>();
   const arrangement = chosenArrangement ?? getDefaultArrangement(cropLayout.aspectRatio);
   const card = { treeName: tree.name, pair, cropLayout };
@@ -98,6 +101,9 @@ export function ThenAndNowEditor({ tree, ...selection }: PairSelection): ReactEl
               </View>
             )}
           </PhotoStage>
+          <View style={styles.status}>
+            <AlignmentStatus isLinedUp={cropLayout.isLinedUp} alignableCovers={alignableCovers} />
+          </View>
           {photos.error && (
             <Banner
               tone="danger"
@@ -123,5 +129,6 @@ const styles = StyleSheet.create({
   image: { position: 'absolute', alignSelf: 'flex-start', pointerEvents: 'none' },
   content: { gap: spacing.md },
   section: { flex: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+  status: { alignItems: 'center' },
   preview: { boxShadow: shadows.floating },
 });

@@ -3,15 +3,15 @@ import Move from 'lucide-react-native/icons/move';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { canAlignVisit, getCropLayout } from '@/features/alignment';
+import { getCropLayout } from '@/features/alignment';
 import { OriginalDownload } from '@/features/sync';
-import { useDiary } from '@/lib/diary/hooks';
 import { Button, IconButton, Screen, ScreenHeader } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
 
 import { AlignmentStatus } from '../components/AlignmentStatus';
 import { PairComparison } from '../components/PairComparison';
 import { type PairSelection, VisitPairBoundary } from '../components/VisitPairBoundary';
+import { useAlignableCovers } from '../hooks/useAlignableCovers';
 
 export function CompareScreen(): ReactElement {
   return (
@@ -22,10 +22,9 @@ export function CompareScreen(): ReactElement {
 }
 
 function Comparison({ tree, ...selection }: PairSelection): ReactElement {
-  const { userId } = useDiary();
   const { then, now } = selection.pair;
   const layout = getCropLayout([then.cover, now.cover]);
-  const alignableCovers = [now, then].filter(({ visit }) => canAlignVisit(userId, tree, visit));
+  const alignableCovers = useAlignableCovers(tree, selection.pair);
   const [adjustable] = alignableCovers;
   const reference = adjustable === now ? then : now;
 
