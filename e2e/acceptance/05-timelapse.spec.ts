@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 
 import { expect, test } from '../harness';
-import { importTree, readVideo, shareTimelapse, toPrimaryColor } from '../timelapse/timelapseSteps';
+import { importTree } from '../harness/photoSeries';
+import { readVideo, shareTimelapse, toPrimaryColor } from '../timelapse/timelapseSteps';
 
 const COLORS = ['#f00', '#0f0', '#00f', '#ff0'];
 

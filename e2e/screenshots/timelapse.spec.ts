@@ -1,7 +1,7 @@
 import { paintScene } from '@test/generatedScenes';
 
 import { captureScreen, expect, SAMPLE_TREES, test } from '../harness';
-import { importTree, MEDIA_TIMEOUT } from '../timelapse/timelapseSteps';
+import { importTree, MEDIA_TIMEOUT } from '../harness/photoSeries';
 
 const TREE_NAME = 'The brook maples';
 const TREES = SAMPLE_TREES.filter(({ name }) => [TREE_NAME, 'The reading beech'].includes(name));

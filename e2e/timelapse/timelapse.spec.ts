@@ -1,16 +1,11 @@
-import { readFileSync } from 'node:fs';
-
-import { paintScene } from '@test/generatedScenes';
-
 import { expect, SAMPLE_TREES, test } from '../harness';
 import {
-  type Frame,
   importTree,
   MEDIA_TIMEOUT,
-  readVideo,
-  shareTimelapse,
-  toPrimaryColor,
-} from './timelapseSteps';
+  paintHandHeldSeries,
+  readOrientationPhotos,
+} from '../harness/photoSeries';
+import { type Frame, readVideo, shareTimelapse, toPrimaryColor } from './timelapseSteps';
 
 const BROOK_MAPLES = SAMPLE_TREES.filter(({ name }) => name === 'The brook maples');
 
@@ -35,20 +30,8 @@ function hasBlankCorner(frame: Frame): boolean {
 test('keeps the trunk steady through hand-held photos, and flags a close-up', async ({
   openPhone,
 }) => {
-  const handHeldPhotos = Array.from({ length: 12 }, (_, index) =>
-    paintScene({
-      season: (['spring', 'summer', 'winter'] as const)[index % 3],
-      offset: {
-        scale: 1 + 0.07 * Math.sin(3 * index),
-        rotationDeg: 3 * Math.sin(5 * index),
-        translateX: 0.05 * Math.sin(2 * index),
-        translateY: 0.05 * Math.cos(7 * index),
-      },
-    }),
-  );
-  const closeUp = paintScene({ seed: 2, offset: { translateX: 0.25 } });
   const phone = await openPhone();
-  await importTree(phone, [...handHeldPhotos, closeUp]);
+  await importTree(phone, paintHandHeldSeries());
   await phone.page.getByRole('button', { name: 'Timelapse' }).click();
   await expect(phone.page.getByText('1 photo isn’t lined up')).toBeVisible(MEDIA_TIMEOUT);
 
@@ -67,10 +50,7 @@ test('shows photos of every EXIF orientation upright, and carries no location', 
   openPhone,
 }) => {
   const phone = await openPhone();
-  const fixtures = [2, 3, 4, 5, 6, 7, 8].map((orientation) =>
-    readFileSync(`test/fixtures/import-cases/orientation-${orientation}.jpg`),
-  );
-  await importTree(phone, fixtures);
+  await importTree(phone, readOrientationPhotos());
   await phone.page.getByRole('button', { name: 'Timelapse' }).click();
 
   const file = await shareTimelapse(phone);

@@ -1,34 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { writePhotoMetadata } from '@/features/photos/utils/writePhotoMetadata';
-
-import { expect, type Phone } from '../harness';
-
-const TREE_NAME = 'Garden oak';
-/** Aligning and encoding use the processor for longer than a screen takes to appear. */
-export const MEDIA_TIMEOUT = { timeout: 120_000 };
-
-/** Imports `jpegs` as a new tree, one a month from January 2025, each with a position. */
-export async function importTree(phone: Phone, jpegs: Uint8Array[]): Promise<void> {
-  const { page } = phone;
-  for (const [index, jpeg] of jpegs.entries()) {
-    const tagged = writePhotoMetadata(jpeg, {
-      takenAtLocal: new Date(Date.UTC(2025, index, 15, 10)).toISOString().slice(0, 19),
-      utcOffsetMinutes: 0,
-      location: { lat: 51.50736, lng: -0.12776 },
-      photoId: `photo-${index}`,
-    });
-    await phone.addLibraryPhoto({ fileName: `photo-${index}.jpg`, bytes: Buffer.from(tagged) });
-  }
-  await phone.navigate('/import');
-  for (const index of jpegs.keys()) {
-    await page.getByRole('checkbox', { name: `photo-${index}.jpg` }).click();
-  }
-  await page.getByRole('button', { name: `Continue with ${jpegs.length} photos` }).click();
-  await page.getByLabel('Name', { exact: true }).fill(TREE_NAME);
-  await page.getByRole('button', { name: 'Save tree' }).click();
-  await expect(page.getByRole('button', { name: 'Timelapse' })).toBeVisible();
-}
+import type { Phone } from '../harness';
+import { MEDIA_TIMEOUT } from '../harness/photoSeries';
 
 /** Makes and shares the video from the Timelapse screen, and returns the shared file. */
 export async function shareTimelapse(phone: Phone) {
