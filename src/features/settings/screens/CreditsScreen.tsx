@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
@@ -30,6 +31,13 @@ export function CreditsScreen(): ReactElement {
           ))}
         </SettingsGroup>
       ))}
+      <SettingsGroup>
+        <SettingsRow
+          label={strings.licenses}
+          description={strings.licensesDescription}
+          onPress={() => router.push('/settings/licenses')}
+        />
+      </SettingsGroup>
     </Screen>
   );
 }

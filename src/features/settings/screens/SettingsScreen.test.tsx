@@ -75,3 +75,12 @@ it('says so when a setting cannot be stored', async () => {
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });
+
+it('shows the licence text of a package from Credits', async () => {
+  await renderApp(createFakePlatform(), '/settings/credits');
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Licence texts/ }));
+  fireEvent.press(await screen.findByRole('button', { name: '@babel/core' }));
+
+  expect(await screen.findByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});

@@ -15,6 +15,8 @@ export const settingsStrings = {
   credits: 'Credits and licences',
   creditsTitle: 'Credits',
   creditsSubtitle: 'Leafback is built on the work of others.',
+  licenses: 'Licence texts',
+  licensesDescription: 'Of the typeface and every library',
   version: (version: string): string => `Leafback ${version}`,
   creditGroups: [
     {

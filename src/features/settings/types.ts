@@ -1,0 +1,5 @@
+export interface License {
+  /** The packages that have this text. */
+  names: string[];
+  text: string;
+}
