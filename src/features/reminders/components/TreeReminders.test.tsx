@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDiary, createTestTree, createTestVisit, type TestDiary } from '@test/factories';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 
 const MEMORIAL = {
   personName: 'Dad',
@@ -23,7 +24,7 @@ beforeEach(async () => {
 
 async function openReminderSheet() {
   await renderApp(diary.platform, `/tree/${treeId}`);
-  fireEvent.press(await screen.findByRole('button', { name: /Reminders/ }));
+  await pressButton(/Reminders/);
 }
 
 function waitForAlertCount(expectedCount: number) {
@@ -41,7 +42,7 @@ it('sets the interval of a tree that has no reminder', async () => {
   await createTestVisit(diary, treeId);
   await openReminderSheet();
 
-  fireEvent.press(screen.getByRole('button', { name: /Remind me/ }));
+  await pressButton(/Remind me/);
   fireEvent(screen.getAllByLabelText('Remind me').at(-1), 'valueChange', 'Weekly', 1);
 
   expect(await screen.findByText(/^Next on .* at 10:00/)).toBeOnTheScreen();
@@ -51,7 +52,7 @@ it('cancels the alerts of a muted reminder', async () => {
   await openReminderSheet();
   await waitForAlertCount(2);
 
-  fireEvent(screen.getByLabelText('Remembrance day'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Remembrance day'), 'valueChange', false);
 
   await waitForAlertCount(0);
 });
@@ -60,7 +61,7 @@ it('schedules the alerts once notifications are allowed', async () => {
   diary.platform.permissions.statuses.notifications = 'requestable';
   await openReminderSheet();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   await waitForAlertCount(2);
 });
@@ -69,7 +70,7 @@ it('leads to the settings when notifications are denied', async () => {
   diary.platform.permissions.statuses.notifications = 'denied';
   await openReminderSheet();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   expect(diary.platform.permissions.openSettingsCount).toBe(1);
 });
@@ -78,7 +79,7 @@ it('shares the remembrance day as a calendar file', async () => {
   const { sharedFiles } = diary.platform.shareSheet;
   await openReminderSheet();
 
-  fireEvent.press(screen.getByRole('button', { name: /Add to calendar/ }));
+  await pressButton(/Add to calendar/);
 
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   expect(fs.readFileSync(sharedFiles[0].path, 'utf8')).toContain('SUMMARY:Remembering Dad\r\n');
