@@ -25,7 +25,7 @@ export function BlockList(): ReactElement {
     queryFn: () => fetchBlocks(diary),
   });
 
-  async function unblockPerson(person: Person): Promise<void> {
+  async function removeBlock(person: Person): Promise<void> {
     await unblockPerson(diary, person.id);
     showToast(strings.unblocked(getPersonName(person)));
     await queryClient.invalidateQueries({ queryKey: remoteQueryKeys.all });
@@ -43,7 +43,7 @@ export function BlockList(): ReactElement {
           <Chip
             label={strings.unblock}
             accessibilityLabel={strings.unblockLabel(displayName)}
-            onPress={() => void unblockPerson(person).catch(showErrorToast)}
+            onPress={() => void removeBlock(person).catch(showErrorToast)}
           />
         }
       />
