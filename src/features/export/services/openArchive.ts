@@ -1,5 +1,6 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
+import { z } from 'zod';
 
 import type { Crypto, FileReader } from '@/lib/platform';
 import { MAX_PHOTO_BYTES } from '@/shared/constants/limits';
@@ -29,8 +30,8 @@ export interface Archive {
   readPhoto(photo: ArchivedPhoto): Promise<Uint8Array>;
 }
 
-export function throwDamagedError(cause: unknown): never {
-  throw new ArchiveError('damaged', cause);
+export function throwDamagedError(cause: unknown, location?: string): never {
+  throw new ArchiveError('damaged', cause, location);
 }
 
 async function readManifestJson(file: FileReader, entry: ZipEntry): Promise<unknown> {
@@ -50,7 +51,11 @@ function parseTrees(json: unknown): ArchivedTree[] {
     throw new ArchiveError('newer', `version ${header.data.version}`);
   }
   const manifest = manifestSchema.safeParse(json);
-  return manifest.success ? manifest.data.trees : throwDamagedError(manifest.error);
+  if (!manifest.success) {
+    const fieldPath = z.core.toDotPath(manifest.error.issues[0]?.path ?? []);
+    throwDamagedError(manifest.error, `${MANIFEST_PATH}: ${fieldPath}`);
+  }
+  return manifest.data.trees;
 }
 
 /** Returns the photos of `trees`, after checking that ids are unique and paths are safe. */
@@ -100,10 +105,13 @@ export async function openArchive(file: FileReader, crypto: Crypto): Promise<Arc
 
   function getEntry({ path }: ArchivedPhoto): ZipEntry {
     const entry = entriesByPath.get(`${root}${path}`.normalize('NFC'));
-    return entry ?? throwDamagedError(`${path} is missing`);
+    return entry ?? throwDamagedError('the entry is missing', path);
   }
 
-  const trees = parseTrees(await readManifestJson(file, manifestEntry).catch(throwDamagedError));
+  const json = await readManifestJson(file, manifestEntry).catch((error) =>
+    throwDamagedError(error, MANIFEST_PATH),
+  );
+  const trees = parseTrees(json);
   listCheckedPhotos(trees).forEach(getEntry);
 
   return {
@@ -111,10 +119,10 @@ export async function openArchive(file: FileReader, crypto: Crypto): Promise<Arc
     getByteCount: (photo) => getEntry(photo).byteCount,
     async readPhoto(photo) {
       const bytes = await readZipEntry(file, getEntry(photo), MAX_ARCHIVED_PHOTO_BYTES).catch(
-        throwDamagedError,
+        (error) => throwDamagedError(error, photo.path),
       );
       if ((await crypto.computeSha256(bytes)) !== photo.contentHash) {
-        throwDamagedError(`${photo.path} does not match its contentHash`);
+        throwDamagedError('the entry does not match its contentHash', photo.path);
       }
       return bytes;
     },

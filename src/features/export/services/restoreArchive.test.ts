@@ -105,6 +105,32 @@ it.each(REFUSED_FILES)('refuses %s as %s and changes nothing', async (_, problem
   expect(await readDiaryState(diary)).toEqual(EMPTY_DIARY);
 });
 
+it('names the field of diary.json that is invalid', async () => {
+  const bytes = editArchive((manifest) => (manifest.trees[0]!.visits[1]!.takenAt = '21/04/2025'));
+
+  await expect(restoreBytes(bytes)).rejects.toThrow('diary.json: trees[0].visits[1].takenAt');
+});
+
+it('names the photo that is missing', async () => {
+  const bytes = editArchive((manifest, files) => delete files[getLastPhoto(manifest).path]);
+
+  await expect(restoreBytes(bytes)).rejects.toThrow('The fault is in photos/001 Chêne/');
+});
+
+it('restores a stored archive of format version 1', async () => {
+  await restoreBytes(fs.readFileSync('test/fixtures/archives/version-1.zip'));
+
+  const { trees, visits, photos } = await readDiaryState(diary);
+  expect(trees).toMatchObject([
+    { name: 'Chêne de Łódź', memorial: { personName: 'Alan Whitlock', bornDate: '1948' } },
+  ]);
+  expect(visits).toMatchObject([
+    { takenAtLocal: '2024-12-31T23:30:00', utcOffsetMinutes: -300, note: '公園の桜が満開' },
+    { takenAtLocal: '2025-04-21T10:00:00', isDateEstimated: true },
+  ]);
+  expect(photos).toHaveLength(2);
+});
+
 it('restores an archive that was unpacked and zipped again on macOS', async () => {
   const entries = Object.entries(unzipSync(archive)).map(([path, bytes]) => [
     `Leafback/${path.normalize('NFD')}`,

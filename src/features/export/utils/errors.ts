@@ -3,14 +3,15 @@ import { UserFacingError } from '@/shared/utils/errors';
 
 type ArchiveProblem = keyof typeof exportStrings.archive.problems;
 
-/** An archive was refused. `cause` holds the technical detail. */
+/** An archive was refused. `cause` holds the technical detail; `location` is shown to the user. */
 export class ArchiveError extends UserFacingError {
   override name = 'ArchiveError';
   readonly problem: ArchiveProblem;
 
-  constructor(problem: ArchiveProblem, cause: unknown) {
-    const { problems, unchanged } = exportStrings.archive;
-    super(`${problems[problem]} ${unchanged}`, { cause });
+  constructor(problem: ArchiveProblem, cause: unknown, location?: string) {
+    const { problems, faultLocation, unchanged } = exportStrings.archive;
+    const sentences = [problems[problem], location && faultLocation(location), unchanged];
+    super(sentences.filter(Boolean).join(' '), { cause });
     this.problem = problem;
   }
 }

@@ -83,6 +83,7 @@ export const exportStrings = {
       unsafePath: 'That archive points to files outside its photo folder, so it wasn’t opened.',
       encrypted: 'That archive has a password. Zip it again without one.',
     },
+    faultLocation: (location: string): string => `The fault is in ${location}.`,
     unchanged: 'Your diary is unchanged.',
   },
 
