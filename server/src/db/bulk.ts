@@ -1,17 +1,11 @@
-import { getTableColumns, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from './client.ts';
+import type { PlainRow } from './plainRows.ts';
 
 // These helpers send one parameter, whatever the row count. Drizzle's `values` and `inArray` send
 // one for each value, which is slower and fails past PostgreSQL's 65,535 parameters.
-
-type AllowIsoString<Value> = Value extends Date ? Date | string : Value;
-
-/** A whole row of `Table`, whose instants may be ISO strings. */
-export type BulkRow<Table extends PgTable> = {
-  [Key in keyof InferSelectModel<Table>]: AllowIsoString<InferSelectModel<Table>[Key]>;
-};
 
 export function matchAny(column: PgColumn, values: readonly string[]): SQL {
   return sql`${column} = ANY(${sql.param(values)})`;
@@ -22,7 +16,7 @@ function joinList(items: SQL[]): SQL {
 }
 
 /** Builds a FROM item named `source`, with the table's columns under their property names. */
-function buildRowSource<Table extends PgTable>(table: Table, rows: BulkRow<Table>[]): SQL {
+function buildRowSource<Table extends PgTable>(table: Table, rows: PlainRow<Table>[]): SQL {
   const definitions = Object.entries(getTableColumns(table)).map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
@@ -32,7 +26,7 @@ function buildRowSource<Table extends PgTable>(table: Table, rows: BulkRow<Table
 export async function insertRows<Table extends PgTable>(
   db: Queryable,
   table: Table,
-  rows: BulkRow<Table>[],
+  rows: PlainRow<Table>[],
   options: { ignoreConflicts?: boolean } = {},
 ): Promise<void> {
   if (rows.length === 0) return;
@@ -44,7 +38,7 @@ export async function insertRows<Table extends PgTable>(
 export async function updateRows<Table extends PgTable & { id: PgColumn }>(
   db: Queryable,
   table: Table,
-  rows: BulkRow<Table>[],
+  rows: PlainRow<Table>[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const assignments = Object.entries(getTableColumns(table)).map(

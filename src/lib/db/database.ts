@@ -7,6 +7,14 @@ import { migrateDatabase } from './migrate';
 import migrationScripts from './migrations/scripts.json';
 import { runTransaction } from './runTransaction';
 
+const SETTINGS_SCRIPT = `
+  PRAGMA journal_mode = WAL;
+  -- 16 MB holds the indexes of 20,000 visits, which random ids touch all over.
+  PRAGMA cache_size = -16000;
+  -- A statement that writes many rows otherwise copies each page that it changes to a file.
+  PRAGMA temp_store = MEMORY;
+`;
+
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
 
 export interface Transaction
@@ -33,7 +41,7 @@ function createQueryBuilder(query: SqlConnection['query']): SqliteRemoteDatabase
 
 /** Migrates the database. One mutex covers single reads and whole transactions. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.execute('PRAGMA journal_mode = WAL');
+  await connection.execute(SETTINGS_SCRIPT);
   await migrateDatabase(connection, migrationScripts);
 
   const mutex = new Mutex();

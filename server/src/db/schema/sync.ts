@@ -23,6 +23,8 @@ export const syncChanges = pgTable(
     entity: text('entity').$type<Entity>().notNull(),
     entityId: text('entity_id').notNull(),
     sequenceNumber: bigint('sequence_number', { mode: 'number' }).notNull(),
+    /** The sync run that created the record as it stands, and so need not pull it. */
+    originRunId: uuid('origin_run_id'),
   },
   (table) => [
     primaryKey({ columns: [table.entityId, table.entity, table.userId] }),

@@ -155,4 +155,3 @@ export const memberships = pgTable(
 export type TreeRow = typeof trees.$inferSelect;
 export type VisitRow = typeof visits.$inferSelect;
 export type PhotoRow = typeof photos.$inferSelect;
-export type MembershipRow = typeof memberships.$inferSelect;

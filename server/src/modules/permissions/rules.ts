@@ -19,7 +19,7 @@ export interface ContentAccess extends TreeAccess {
 export function getTreeRole(
   userId: string | null,
   ownerId: string,
-  membership: { endedAt: Date | null } | null | undefined,
+  membership: { endedAt: Date | string | null } | null | undefined,
 ): TreeRole {
   if (userId === ownerId) return 'owner';
   if (!membership) return 'stranger';

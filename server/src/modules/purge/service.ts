@@ -33,7 +33,7 @@ function purgeExpiredDeletions(db: Database, treeId: string, cutoff: Date): Prom
   return runSyncWrite(db, async (write) => {
     const [tree] = await lockTrees(write.tx, eq(trees.id, treeId));
     if (!tree) return;
-    if (tree.deletionReceivedAt !== null && tree.deletionReceivedAt <= cutoff) {
+    if (tree.deletionReceivedAt !== null && tree.deletionReceivedAt <= cutoff.toISOString()) {
       return purgeTrees(write, tree.ownerId, [tree]);
     }
     await purgeVisits(write, [tree], lte(visits.deletionReceivedAt, cutoff));

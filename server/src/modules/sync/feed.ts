@@ -9,15 +9,20 @@ export interface RecordKey {
   id: string;
 }
 
+interface FeedEntry extends RecordKey {
+  originRunId: string | undefined;
+}
+
 /** Collects the feed entries of one transaction: which users must pull which records. */
 export class FeedBatch {
-  readonly #keysByUserId = new Map<string, Map<string, RecordKey>>();
+  readonly #entriesByUserId = new Map<string, Map<string, FeedEntry>>();
 
-  add(userIds: readonly string[], entity: Entity, id: string): void {
+  /** A pull with the id `originRunId` skips the entry, until the record is added again. */
+  add(userIds: readonly string[], entity: Entity, id: string, originRunId?: string): void {
     for (const userId of userIds) {
-      const keys = this.#keysByUserId.get(userId) ?? new Map<string, RecordKey>();
-      keys.set(`${entity}:${id}`, { entity, id });
-      this.#keysByUserId.set(userId, keys);
+      const entries = this.#entriesByUserId.get(userId) ?? new Map<string, FeedEntry>();
+      entries.set(`${entity}:${id}`, { entity, id, originRunId });
+      this.#entriesByUserId.set(userId, entries);
     }
   }
 
@@ -27,32 +32,35 @@ export class FeedBatch {
    */
   async write(tx: Queryable, commitId: string): Promise<void> {
     await tx.insert(syncCommits).values({ id: commitId });
-    if (this.#keysByUserId.size === 0) return;
+    if (this.#entriesByUserId.size === 0) return;
 
     const lastNumbers = await this.#advanceSequences(tx, commitId);
-    const entries = [...this.#keysByUserId].flatMap(([userId, keys]) => {
+    const rows = [...this.#entriesByUserId].flatMap(([userId, entries]) => {
       const lastNumber = lastNumbers.get(userId);
       if (lastNumber === undefined) return [];
-      const firstNumber = lastNumber - keys.size + 1;
-      return [...keys.values()].map(({ entity, id }, index) => ({
+      const firstNumber = lastNumber - entries.size + 1;
+      return [...entries.values()].map(({ entity, id, originRunId }, index) => ({
         userId,
         entity,
         id,
+        originRunId,
         number: firstNumber + index,
       }));
     });
 
     await tx.execute(sql`
-      INSERT INTO sync_changes (user_id, entity, entity_id, sequence_number)
-      SELECT * FROM json_to_recordset(${JSON.stringify(entries)})
-        AS entry("userId" uuid, entity text, id text, number bigint)
-      ON CONFLICT (entity_id, entity, user_id) DO UPDATE SET sequence_number = excluded.sequence_number
+      INSERT INTO sync_changes (user_id, entity, entity_id, sequence_number, origin_run_id)
+      SELECT * FROM json_to_recordset(${JSON.stringify(rows)})
+        AS entry("userId" uuid, entity text, id text, number bigint, "originRunId" uuid)
+      ON CONFLICT (entity_id, entity, user_id) DO UPDATE SET
+        sequence_number = excluded.sequence_number,
+        origin_run_id = excluded.origin_run_id
     `);
   }
 
   /** Returns each user's new last number. A user whom this transaction deleted is left out. */
   async #advanceSequences(tx: Queryable, commitId: string): Promise<Map<string, number>> {
-    const counts = [...this.#keysByUserId].map(([id, keys]) => ({ id, count: keys.size }));
+    const counts = [...this.#entriesByUserId].map(([id, entries]) => ({ id, count: entries.size }));
     const { rows } = await tx.execute<{ user_id: string; sequence_number: string }>(sql`
       INSERT INTO sync_sequences (user_id, sequence_number, commit_id)
       SELECT id, count, ${commitId}

@@ -3,7 +3,13 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 import { groupBy } from '../../collections.ts';
 import { matchAny } from '../../db/bulk.ts';
 import type { Queryable } from '../../db/client.ts';
-import { memberships, trees, type MembershipRow, type TreeRow } from '../../db/schema/trees.ts';
+import {
+  fetchPlainRows,
+  getPlainColumns,
+  selectPlainRows,
+  type PlainRow,
+} from '../../db/plainRows.ts';
+import { memberships, trees } from '../../db/schema/trees.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { createTreeNotFoundError, getTreeRole, type TreeAccess } from '../permissions/rules.ts';
@@ -11,9 +17,9 @@ import { createTreeNotFoundError, getTreeRole, type TreeAccess } from '../permis
 // Lock order is user, trees by id, sequences by user id. A tree's lock covers its memberships,
 // visits and photos.
 
-export interface LockedTree extends TreeRow {
+export interface LockedTree extends PlainRow<typeof trees> {
   /** Includes ended memberships. */
-  memberships: MembershipRow[];
+  memberships: PlainRow<typeof memberships>[];
 }
 
 /** 'share' keeps the account from being changed or deleted; 'update' is for doing either. */
@@ -29,19 +35,23 @@ export async function lockUser(
 
 /** Locks the trees that match `condition`, and only then reads their memberships. */
 export async function lockTrees(tx: Queryable, condition: SQL): Promise<LockedTree[]> {
-  const treeRows = await tx
-    .select()
-    .from(trees)
-    .where(condition)
-    .orderBy(trees.id)
-    .for('no key update');
+  const treeRows = await fetchPlainRows(
+    tx,
+    tx
+      .select(getPlainColumns(trees))
+      .from(trees)
+      .where(condition)
+      .orderBy(trees.id)
+      .for('no key update'),
+  );
   if (treeRows.length === 0) return [];
 
   const treeIds = treeRows.map((tree) => tree.id);
-  const membershipRows = await tx
-    .select()
-    .from(memberships)
-    .where(matchAny(memberships.treeId, treeIds));
+  const membershipRows = await selectPlainRows(
+    tx,
+    memberships,
+    matchAny(memberships.treeId, treeIds),
+  );
   const membershipsByTreeId = groupBy(membershipRows, (membership) => membership.treeId);
   return treeRows.map((tree) => ({ ...tree, memberships: membershipsByTreeId.get(tree.id) ?? [] }));
 }

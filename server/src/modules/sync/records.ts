@@ -1,4 +1,5 @@
-import type { MembershipRow, PhotoRow, TreeRow, VisitRow } from '../../db/schema/trees.ts';
+import type { PlainRow } from '../../db/plainRows.ts';
+import type { memberships, photos, trees, visits } from '../../db/schema/trees.ts';
 import type { UserRow } from '../../db/schema/users.ts';
 import { formatAvatarUrl } from '../users/avatarLocation.ts';
 import type { DeletionGroup } from './groupSchemas.ts';
@@ -12,59 +13,61 @@ import type {
 
 // Database rows to wire records. `rows.ts` converts back.
 
-function toDeletionGroup(row: TreeRow | VisitRow | PhotoRow): DeletionGroup {
+function toDeletionGroup(
+  row: PlainRow<typeof trees | typeof visits | typeof photos>,
+): DeletionGroup {
   return {
-    updatedAt: row.deletionUpdatedAt.toISOString(),
-    deletedAt: row.deletedAt?.toISOString() ?? null,
+    updatedAt: row.deletionUpdatedAt,
+    deletedAt: row.deletedAt,
   };
 }
 
-export function toTreeRecord(row: TreeRow): TreeRecord {
+export function toTreeRecord(row: PlainRow<typeof trees>): TreeRecord {
   return {
     entity: 'tree',
     id: row.id,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: row.createdAt,
     ownerId: row.ownerId,
-    deletionReceivedAt: row.deletionReceivedAt?.toISOString() ?? null,
+    deletionReceivedAt: row.deletionReceivedAt,
     groups: {
       details: {
-        updatedAt: row.detailsUpdatedAt.toISOString(),
+        updatedAt: row.detailsUpdatedAt,
         name: row.name,
         species: row.species,
         taxonId: row.taxonId,
         storyNote: row.storyNote,
       },
       location: {
-        updatedAt: row.locationUpdatedAt.toISOString(),
+        updatedAt: row.locationUpdatedAt,
         lat: row.lat,
         lng: row.lng,
         placeName: row.placeName,
       },
       privacy: {
-        updatedAt: row.privacyUpdatedAt.toISOString(),
+        updatedAt: row.privacyUpdatedAt,
         privacy: row.privacy,
         exactLocation: row.exactLocation,
       },
-      reminder: { updatedAt: row.reminderUpdatedAt.toISOString(), reminderDays: row.reminderDays },
-      memorial: { updatedAt: row.memorialUpdatedAt.toISOString(), memorial: row.memorial },
+      reminder: { updatedAt: row.reminderUpdatedAt, reminderDays: row.reminderDays },
+      memorial: { updatedAt: row.memorialUpdatedAt, memorial: row.memorial },
       deletion: toDeletionGroup(row),
     },
   };
 }
 
-export function toVisitRecord(row: VisitRow): VisitRecord {
+export function toVisitRecord(row: PlainRow<typeof visits>): VisitRecord {
   return {
     entity: 'visit',
     id: row.id,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: row.createdAt,
     authorId: row.authorId,
     deletedBy: row.deletedBy,
-    deletionReceivedAt: row.deletionReceivedAt?.toISOString() ?? null,
+    deletionReceivedAt: row.deletionReceivedAt,
     groups: {
-      parent: { updatedAt: row.parentUpdatedAt.toISOString(), treeId: row.treeId },
+      parent: { updatedAt: row.parentUpdatedAt, treeId: row.treeId },
       capture: {
-        updatedAt: row.captureUpdatedAt.toISOString(),
-        takenAt: row.takenAt.toISOString(),
+        updatedAt: row.captureUpdatedAt,
+        takenAt: row.takenAt,
         takenAtLocal: row.takenAtLocal,
         utcOffsetMinutes: row.utcOffsetMinutes,
         isDateEstimated: row.isDateEstimated,
@@ -73,17 +76,17 @@ export function toVisitRecord(row: VisitRow): VisitRecord {
         headingDeg: row.headingDeg,
         pitchDeg: row.pitchDeg,
       },
-      note: { updatedAt: row.noteUpdatedAt.toISOString(), note: row.note },
+      note: { updatedAt: row.noteUpdatedAt, note: row.note },
       deletion: toDeletionGroup(row),
     },
   };
 }
 
-export function toPhotoRecord(row: PhotoRow): PhotoRecord {
+export function toPhotoRecord(row: PlainRow<typeof photos>): PhotoRecord {
   return {
     entity: 'photo',
     id: row.id,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: row.createdAt,
     visitId: row.visitId,
     width: row.width,
     height: row.height,
@@ -91,9 +94,9 @@ export function toPhotoRecord(row: PhotoRow): PhotoRecord {
     sourceHash: row.sourceHash,
     sortIndex: row.sortIndex,
     remoteKey: row.remoteKey,
-    deletionReceivedAt: row.deletionReceivedAt?.toISOString() ?? null,
+    deletionReceivedAt: row.deletionReceivedAt,
     groups: {
-      alignment: { updatedAt: row.alignmentUpdatedAt.toISOString(), alignment: row.alignment },
+      alignment: { updatedAt: row.alignmentUpdatedAt, alignment: row.alignment },
       deletion: toDeletionGroup(row),
     },
   };
@@ -107,11 +110,14 @@ export function getMembershipTreeId(membershipId: string): string {
   return membershipId.slice(0, membershipId.indexOf(':'));
 }
 
-export function toMembershipRecord(row: MembershipRow, ownerId: string): MembershipRecord {
+export function toMembershipRecord(
+  row: PlainRow<typeof memberships>,
+  ownerId: string,
+): MembershipRecord {
   return {
     entity: 'membership',
     id: formatMembershipId(row),
-    createdAt: row.joinedAt.toISOString(),
+    createdAt: row.joinedAt,
     treeId: row.treeId,
     userId: row.userId,
     role: row.userId === ownerId ? 'owner' : 'keeper',

@@ -66,5 +66,5 @@ syncRoutes.openapi(
     },
   }),
   async (c) =>
-    c.json(await pullChanges(c.var.dependencies, c.var.user.id, c.req.valid('query').since), 200),
+    c.json(await pullChanges(c.var.dependencies, c.var.user.id, c.req.valid('query')), 200),
 );

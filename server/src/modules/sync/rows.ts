@@ -1,10 +1,10 @@
-import type { BulkRow } from '../../db/bulk.ts';
+import type { PlainRow } from '../../db/plainRows.ts';
 import type { photos, trees, visits } from '../../db/schema/trees.ts';
 import type { PhotoRecord, TreeRecord, VisitRecord } from './recordSchemas.ts';
 
 // Wire records to database rows. `records.ts` converts back.
 
-export function toTreeRow(record: TreeRecord): BulkRow<typeof trees> {
+export function toTreeRow(record: TreeRecord): PlainRow<typeof trees> {
   const { details, location, privacy, reminder, memorial, deletion } = record.groups;
   return {
     id: record.id,
@@ -32,7 +32,7 @@ export function toTreeRow(record: TreeRecord): BulkRow<typeof trees> {
   };
 }
 
-export function toVisitRow(record: VisitRecord): BulkRow<typeof visits> {
+export function toVisitRow(record: VisitRecord): PlainRow<typeof visits> {
   const { parent, capture, note, deletion } = record.groups;
   return {
     id: record.id,
@@ -58,7 +58,7 @@ export function toVisitRow(record: VisitRecord): BulkRow<typeof visits> {
   };
 }
 
-export function toPhotoRow(record: PhotoRecord): BulkRow<typeof photos> {
+export function toPhotoRow(record: PhotoRecord): PlainRow<typeof photos> {
   const { alignment, deletion } = record.groups;
   return {
     id: record.id,

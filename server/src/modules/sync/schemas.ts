@@ -5,9 +5,16 @@ import { entitySchema, recordSchema } from './recordSchemas.ts';
 
 const MAX_PUSH_ROW_COUNT = 500;
 
+const runIdSchema = idSchema.optional().openapi({
+  description:
+    'A random id that the pushes and pulls of one sync share. ' +
+    'Those pulls omit the records that the pushes created exactly as sent.',
+});
+
 export const pushRequestSchema = z
   .object({
     lastCommitId: idSchema.nullish(),
+    runId: runIdSchema,
     // Rows are parsed one by one, so that an invalid row fails alone.
     changes: z
       .array(z.unknown())
@@ -42,6 +49,7 @@ export const pushResponseSchema = z
 
 export const pullQuerySchema = z.object({
   since: z.string().optional().openapi({ description: 'The last `cursor`. Omit it at first.' }),
+  runId: runIdSchema,
 });
 
 const removalReasonSchema = z.enum(['deleted', 'purged', 'access_lost']).openapi('RemovalReason', {
@@ -69,5 +77,6 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushStatus = z.infer<typeof pushStatusSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type RemovalReason = z.infer<typeof removalReasonSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -2,9 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { ApiSchemas } from '@/lib/api';
 import {
-  type Entity,
   ENTITY_TABLES,
-  type EntityRows,
   isInList,
   pendingRemovals,
   photos,
@@ -13,22 +11,15 @@ import {
   type Transaction,
 } from '@/lib/db';
 
+import { isUnchangedSince, type PushedRow } from './pushBatches';
 import { saveRejectedText } from './rejectedEdits';
 
-export interface PushedRow<E extends Entity = Entity> {
-  entity: E;
-  /** The row as it was when the request was built. */
-  row: EntityRows[E];
-}
-
-/** A row that was edited while the request was in flight has other timestamps, and stays pending. */
-async function clearMarkers(tx: Transaction, pushedRows: PushedRow[]): Promise<void> {
+/** A row that was edited while the request was in flight stays pending. */
+async function acceptRows(tx: Transaction, pushedRows: PushedRow[]): Promise<void> {
+  const ids = pushedRows.map(({ row }) => row.id);
   for (const entity of new Set(pushedRows.map((pushed) => pushed.entity))) {
     const table = ENTITY_TABLES[entity];
-    const rows = pushedRows.filter((pushed) => pushed.entity === entity).map(({ row }) => row);
-    const ids = rows.map((row) => row.id);
-    const versions = rows.map((row) => row.id + JSON.stringify(row.groupTimestamps));
-    const isUnchanged = isInList(sql`${table.id} || ${table.groupTimestamps}`, versions);
+    const isUnchanged = isUnchangedSince(entity, pushedRows);
     await tx
       .update(table)
       .set({
@@ -37,6 +28,8 @@ async function clearMarkers(tx: Transaction, pushedRows: PushedRow[]): Promise<v
       })
       .where(isInList(table.id, ids));
   }
+  // An earlier attempt may have been refused, and no pull brings a new row back to cancel that.
+  await tx.delete(pendingRemovals).where(isInList(pendingRemovals.id, ids));
 }
 
 /** The photo stays on this device with a lasting error, unless a pull brings its record. */
@@ -56,7 +49,7 @@ async function rejectRow(
   const [currentRow = row] = await selectRows(tx, entity, [row.id]);
   const table = ENTITY_TABLES[entity];
   // An edit that arrives after the purge, such as an offline restore, leaves the only copy here.
-  const isOnServer = row.isOnServer && status !== 'deleted';
+  const isOnServer = currentRow.isOnServer && status !== 'deleted';
   await tx.update(table).set({ pendingGroups: null, isOnServer }).where(eq(table.id, row.id));
 
   if (entity === 'photo') {
@@ -64,7 +57,7 @@ async function rejectRow(
     if (!isOnServer && currentRow.pendingGroups?.includes('deletion')) {
       await markPhotoUnsendable(tx, row.id);
     }
-  } else if (row.isOnServer) {
+  } else if (currentRow.isOnServer) {
     await saveRejectedText(tx, currentRow);
   } else {
     await tx
@@ -110,5 +103,5 @@ export async function applyPushResults(
       await rejectRow(tx, pushed, status);
     }
   }
-  await clearMarkers(tx, acceptedRows);
+  await acceptRows(tx, acceptedRows);
 }

@@ -8,8 +8,8 @@ import { getClockOffsetMs, readSyncState, writeSyncState } from './syncState';
 
 type PullPage = ApiSchemas['PullResponse'];
 
-function fetchPage(api: ApiClient, cursor: string | null): Promise<PullPage> {
-  return api.request('get', '/sync/pull', { query: { since: cursor ?? undefined } });
+function fetchPage(api: ApiClient, runId: string, cursor: string | null): Promise<PullPage> {
+  return api.request('get', '/sync/pull', { query: { since: cursor ?? undefined, runId } });
 }
 
 /** A page and its cursor commit together, and the last page with the removals of the whole pull. */
@@ -29,11 +29,14 @@ async function storePage({ diary }: SyncContext, page: PullPage): Promise<void> 
 }
 
 /** Pulls until the server has no more pages. Each page is stored while the next one downloads. */
-export async function pullChanges(context: SyncContext): Promise<void> {
+export async function pullChanges(context: SyncContext, runId: string): Promise<void> {
   const { cursor } = await readSyncState(context.diary.database.read);
-  let page = await fetchPage(context.api, cursor);
+  let page = await fetchPage(context.api, runId, cursor);
   while (page.hasMore) {
-    [page] = await Promise.all([fetchPage(context.api, page.cursor), storePage(context, page)]);
+    [page] = await Promise.all([
+      fetchPage(context.api, runId, page.cursor),
+      storePage(context, page),
+    ]);
   }
   await storePage(context, page);
 }

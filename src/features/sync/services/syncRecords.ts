@@ -35,9 +35,11 @@ async function resetSyncState({ database, userId }: Diary): Promise<void> {
 }
 
 async function exchangeRecords(context: SyncContext): Promise<void> {
+  // It is never stored, so only a pull that follows every acknowledgement can skip an echo.
+  const runId = context.diary.platform.crypto.createUuid();
   await sendQueuedRequests(context);
-  await pushChanges(context);
-  await pullChanges(context);
+  await pushChanges(context, runId);
+  await pullChanges(context, runId);
 }
 
 /** Pushes and pulls rows, but no files. Stopping it at any point loses nothing. */

@@ -47,7 +47,7 @@ export const photos = sqliteTable(
   (table) => [
     index('photos_by_visit').on(table.visitId, table.deletedAt, table.sortIndex),
     index('photos_by_source_hash').on(table.sourceHash),
-    index('photos_pending').on(table.id).where(isNotNull(table.pendingGroups)),
+    index('photos_pending').on(table.visitId).where(isNotNull(table.pendingGroups)),
     index('photos_not_uploaded').on(table.uploadState).where(isNull(table.remoteKey)),
     index('photos_without_original').on(table.createdAt).where(isNull(table.localPath)),
     index('photos_without_thumbnail').on(table.createdAt).where(isNull(table.thumbnailPath)),

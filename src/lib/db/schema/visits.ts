@@ -33,7 +33,7 @@ export const visits = sqliteTable(
       table.treeId,
       table.searchText,
     ),
-    index('visits_pending').on(table.id).where(isNotNull(table.pendingGroups)),
+    index('visits_pending').on(table.treeId).where(isNotNull(table.pendingGroups)),
   ],
 );
 

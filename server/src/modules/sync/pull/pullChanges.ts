@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { runTransaction, type Queryable } from '../../../db/client.ts';
 import { syncChanges, syncSequences } from '../../../db/schema/sync.ts';
@@ -11,7 +11,7 @@ import {
   parseCursor,
   type Cursor,
 } from '../cursor.ts';
-import type { PullResponse } from '../schemas.ts';
+import type { PullQuery, PullResponse } from '../schemas.ts';
 import { resolveEntries } from './resolveEntries.ts';
 
 const PAGE_SIZE = 1000;
@@ -25,7 +25,12 @@ async function getHead(db: Queryable, userId: string): Promise<Cursor> {
   return head;
 }
 
-async function readPage(tx: Queryable, userId: string, cursor: Cursor | null): Promise<Page> {
+async function readPage(
+  tx: Queryable,
+  userId: string,
+  cursor: Cursor | null,
+  runId: string | undefined,
+): Promise<Page> {
   const head = await getHead(tx, userId);
   if (cursor) {
     if (cursor.sequenceNumber > head.sequenceNumber) throw createResetRequiredError();
@@ -43,11 +48,12 @@ async function readPage(tx: Queryable, userId: string, cursor: Cursor | null): P
       and(
         eq(syncChanges.userId, userId),
         gt(syncChanges.sequenceNumber, cursor?.sequenceNumber ?? 0),
+        runId === undefined ? undefined : sql`${syncChanges.originRunId} IS DISTINCT FROM ${runId}`,
       ),
     )
     .orderBy(syncChanges.sequenceNumber)
     .limit(PAGE_SIZE);
-  const sequenceNumber = entries.at(-1)?.sequenceNumber ?? head.sequenceNumber;
+  const sequenceNumber = entries[PAGE_SIZE - 1]?.sequenceNumber ?? head.sequenceNumber;
 
   return {
     ...(await resolveEntries(tx, userId, entries)),
@@ -61,7 +67,7 @@ async function readPage(tx: Queryable, userId: string, cursor: Cursor | null): P
 export async function pullChanges(
   { db, clock }: Dependencies,
   userId: string,
-  since: string | undefined,
+  { since, runId }: PullQuery,
 ): Promise<PullResponse> {
   const cursor = since === undefined ? null : parseCursor(since);
 
@@ -70,7 +76,7 @@ export async function pullChanges(
   const page: Page =
     since === formatCursor(head)
       ? { changes: [], removals: [], cursor: since, lastCommitId: head.commitId, hasMore: false }
-      : await runTransaction(db, (tx) => readPage(tx, userId, cursor), {
+      : await runTransaction(db, (tx) => readPage(tx, userId, cursor, runId), {
           isolationLevel: 'repeatable read',
           accessMode: 'read only',
         });

@@ -1,9 +1,10 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { getRequired, groupBy } from '../../../collections.ts';
 import { matchAny } from '../../../db/bulk.ts';
 import type { Queryable } from '../../../db/client.ts';
+import { fetchPlainRows, getPlainColumns, selectPlainRows } from '../../../db/plainRows.ts';
 import { purgedIds } from '../../../db/schema/sync.ts';
 import { memberships, photos, trees, visits } from '../../../db/schema/trees.ts';
 import { users } from '../../../db/schema/users.ts';
@@ -33,7 +34,7 @@ function findRemovalReason(access: ContentAccess, isDeleted: boolean): RemovalRe
 }
 
 const resolveTrees: Resolver = async (tx, userId, ids) => {
-  const rows = await tx.select().from(trees).where(matchAny(trees.id, ids));
+  const rows = await selectPlainRows(tx, trees, matchAny(trees.id, ids));
   const accesses = await findTreeAccesses(tx, userId, ids);
   return new Map(
     rows.map((row) => [
@@ -44,7 +45,7 @@ const resolveTrees: Resolver = async (tx, userId, ids) => {
 };
 
 const resolveVisits: Resolver = async (tx, userId, ids) => {
-  const rows = await tx.select().from(visits).where(matchAny(visits.id, ids));
+  const rows = await selectPlainRows(tx, visits, matchAny(visits.id, ids));
   const accesses = await findTreeAccesses(
     tx,
     userId,
@@ -59,45 +60,44 @@ const resolveVisits: Resolver = async (tx, userId, ids) => {
 };
 
 const resolvePhotos: Resolver = async (tx, userId, ids) => {
-  const rows = await tx
-    .select({
-      photo: photos,
-      treeId: visits.treeId,
-      authorId: visits.authorId,
-      visitDeletedAt: visits.deletedAt,
-    })
+  const { treeId, authorId } = getPlainColumns(visits);
+  const isVisitDeleted = sql<boolean>`${visits.deletedAt} IS NOT NULL`.as('isVisitDeleted');
+  const query = tx
+    .select({ ...getPlainColumns(photos), treeId, authorId, isVisitDeleted })
     .from(photos)
     .innerJoin(visits, eq(visits.id, photos.visitId))
     .where(matchAny(photos.id, ids));
+  const rows = await fetchPlainRows(tx, query);
   const accesses = await findTreeAccesses(
     tx,
     userId,
     rows.map(({ treeId }) => treeId),
   );
   return new Map(
-    rows.map(({ photo, treeId, authorId, visitDeletedAt }) => {
-      const access = { ...getRequired(accesses, treeId), isAuthor: authorId === userId };
-      const isDeleted = photo.deletedAt !== null || visitDeletedAt !== null;
-      return [photo.id, findRemovalReason(access, isDeleted) ?? toPhotoRecord(photo)];
+    rows.map((row) => {
+      const access = { ...getRequired(accesses, row.treeId), isAuthor: row.authorId === userId };
+      const isDeleted = row.deletedAt !== null || row.isVisitDeleted;
+      return [row.id, findRemovalReason(access, isDeleted) ?? toPhotoRecord(row)];
     }),
   );
 };
 
 const resolveMemberships: Resolver = async (tx, userId, ids) => {
   const treeIds = ids.map(getMembershipTreeId);
-  const rows = await tx
-    .select({ membership: memberships, ownerId: trees.ownerId })
+  const query = tx
+    .select({ ...getPlainColumns(memberships), ownerId: getPlainColumns(trees).ownerId })
     .from(memberships)
     .innerJoin(trees, eq(trees.id, memberships.treeId))
     .where(matchAny(memberships.treeId, treeIds));
+  const rows = await fetchPlainRows(tx, query);
   const accesses = await findTreeAccesses(tx, userId, treeIds);
 
   const resolutions: Resolutions = new Map(ids.map((id) => [id, 'purged']));
-  for (const { membership, ownerId } of rows) {
+  for (const membership of rows) {
     const id = formatMembershipId(membership);
     if (!canReadTree(getRequired(accesses, membership.treeId))) resolutions.set(id, 'access_lost');
     else if (membership.endedAt !== null) resolutions.set(id, 'deleted');
-    else resolutions.set(id, toMembershipRecord(membership, ownerId));
+    else resolutions.set(id, toMembershipRecord(membership, membership.ownerId));
   }
   return resolutions;
 };

@@ -26,7 +26,7 @@ function createTree(state: PushState, change: TreeChange): Rejection | null {
       treeId: change.id,
       userId,
       isHiddenFromPublic: false,
-      joinedAt: new Date(change.createdAt),
+      joinedAt: change.createdAt,
       endedAt: null,
     },
   ]);

@@ -27,6 +27,11 @@ function applyChanges(state: PushState, changes: Change[]): Map<Change, Rejectio
   return rejections;
 }
 
+/** A record that is created as deleted gains fields that only the server can set. */
+function isCreatedAsSent(state: PushState, { entity, id, groups }: Change): boolean {
+  return state[`${entity}s`].isCreated(id) && groups.deletion?.deletedAt === null;
+}
+
 /** Commits the acceptable rows of `request` in one transaction, and gives each row a status. */
 export async function pushChanges(
   { db, clock }: Dependencies,
@@ -46,8 +51,9 @@ export async function pushChanges(
     await savePushState(write, state);
 
     // The sender pulls every record that it named, so it converges even where its edit lost.
-    for (const { key } of rows) {
-      if (key) write.feed.add([userId], key.entity, key.id);
+    for (const { key, change } of rows) {
+      const originRunId = change && isCreatedAsSent(state, change) ? request.runId : undefined;
+      if (key) write.feed.add([userId], key.entity, key.id, originRunId);
     }
 
     const results = rows.map(({ sentId, change, rejection }): PushResult => {

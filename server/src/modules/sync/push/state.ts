@@ -3,10 +3,11 @@ import { sql } from 'drizzle-orm';
 import { getRequired, groupBy } from '../../../collections.ts';
 import { matchAny } from '../../../db/bulk.ts';
 import type { Queryable } from '../../../db/client.ts';
+import { selectPlainRows } from '../../../db/plainRows.ts';
 import { purgedIds } from '../../../db/schema/sync.ts';
-import { photos, trees, visits, type MembershipRow } from '../../../db/schema/trees.ts';
+import { photos, trees, visits } from '../../../db/schema/trees.ts';
 import { getTreeRole, type TreeAccess } from '../../permissions/rules.ts';
-import { lockTrees } from '../locks.ts';
+import { lockTrees, type LockedTree } from '../locks.ts';
 import { toPhotoRecord, toTreeRecord, toVisitRecord } from '../records.ts';
 import type {
   Change,
@@ -35,6 +36,10 @@ export class RecordSet<Item extends { id: string }> {
     this.changed.set(record.id, record);
   }
 
+  isCreated(id: string): boolean {
+    return this.changed.has(id) && !this.stored.has(id);
+  }
+
   listCreated(): Item[] {
     return [...this.changed.values()].filter(({ id }) => !this.stored.has(id));
   }
@@ -51,7 +56,7 @@ export interface PushState {
   trees: RecordSet<TreeRecord>;
   visits: RecordSet<VisitRecord>;
   photos: RecordSet<PhotoRecord>;
-  membershipsByTreeId: Map<string, MembershipRow[]>;
+  membershipsByTreeId: Map<string, LockedTree['memberships']>;
   /** Covers every stored photo of each pushed visit. */
   storedPhotosByVisitId: Map<string, PhotoRecord[]>;
 }
@@ -94,11 +99,11 @@ export async function loadPushState(
   ))`;
 
   const treeRows = await lockTrees(tx, isAffectedTree);
-  const visitRows = await tx.select().from(visits).where(isNamedVisit);
+  const visitRows = await selectPlainRows(tx, visits, isNamedVisit);
   const storedVisitIds = visitRows.map(({ id }) => id);
   const photoRows =
     storedVisitIds.length > 0
-      ? await tx.select().from(photos).where(matchAny(photos.visitId, storedVisitIds))
+      ? await selectPlainRows(tx, photos, matchAny(photos.visitId, storedVisitIds))
       : [];
   const purgedRows = await tx
     .select()

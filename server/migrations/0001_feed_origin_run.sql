@@ -1,0 +1,1 @@
+ALTER TABLE "sync_changes" ADD COLUMN "origin_run_id" uuid;
