@@ -1,6 +1,8 @@
+import { like } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
 import { createTestServer } from '../../../test/testServer.ts';
+import { rateLimits } from '../../db/schema/operations.ts';
 
 const server = await createTestServer({ RATE_LIMIT_MULTIPLIER: '1', TRUSTED_PROXY_COUNT: '1' });
 
@@ -29,6 +31,32 @@ it('refuses the 31st code for one client, whatever it puts in X-Forwarded-For', 
   }
 
   expect(statuses.slice(-2)).toEqual([204, 429]);
+});
+
+it("refuses the day's 21st code for one address", async () => {
+  const statuses = [];
+  for (let index = 0; index < 21; index += 1) {
+    // Stands in for the end of the 15-minute window, which the limiter times with the real clock.
+    await server.dependencies.db
+      .delete(rateLimits)
+      .where(like(rateLimits.key, 'codes_per_email:%'));
+    statuses.push((await requestCode('kit@example.com', '203.0.113.9')).status);
+  }
+
+  expect(statuses.slice(-2)).toEqual([204, 429]);
+});
+
+it("refuses one client's 101st sign-in attempt", async () => {
+  const statuses = [];
+  for (let index = 0; index < 101; index += 1) {
+    const response = await server.request('POST', '/auth/session', {
+      json: { email: `user${index}@example.com`, code: '000000' },
+      headers: { 'X-Forwarded-For': '203.0.113.10' },
+    });
+    statuses.push(response.status);
+  }
+
+  expect(statuses.slice(-2)).toEqual([400, 429]);
 });
 
 it('says when to retry', async () => {

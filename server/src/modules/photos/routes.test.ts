@@ -131,6 +131,15 @@ describe('an upload', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it('is accepted at 250 megapixels', async () => {
+    const create = { width: 20_000, height: 12_500, channels: 3, background: 'green' } as const;
+    const image = sharp({ create, limitInputPixels: false });
+
+    const { response } = await upload(await image.jpeg({ optimiseCoding: false }).toBuffer());
+
+    expect(response.status).toBe(200);
+  });
+
   it('is refused above 250 megapixels', async () => {
     const { response } = await upload(setDimensions(await createJpeg(), 20_000, 12_501));
 
