@@ -1,5 +1,10 @@
 import { createTestTree, createTestVisit } from '@test/factories';
-import { createDevice, createSharedTree, createSyncedPair } from '@test/sync/devices';
+import {
+  createDevice,
+  createSharedTree,
+  createSyncedPair,
+  interceptResponses,
+} from '@test/sync/devices';
 import { setUpRealServer } from '@test/sync/setUpRealServer';
 
 import { getTreeSummary } from '@/features/trees/core';
@@ -7,6 +12,7 @@ import { deleteVisit } from '@/features/visits/core';
 
 import { getBackupSummary } from './backupSummary';
 import { discardDetachedTree, keepDetachedTree, listDetachedTrees } from './detachedTrees';
+import { syncRecords } from './syncRecords';
 
 const DELETED_AT = '2026-12-01T00:00:00.000Z';
 const server = setUpRealServer();
@@ -139,17 +145,45 @@ it('keeps a visit that was restored offline and purged before the next sync', as
   expect(await listDetachedTrees(first.diary)).toMatchObject([{ visitCount: 1 }]);
 });
 
-it('keeps a photo that was restored offline and purged before the next sync', async () => {
-  const { first, photoId } = await createSyncedPair(server);
-  await first.update('photo', photoId, { deletedAt: DELETED_AT });
-  await first.sync();
-  await first.update('photo', photoId, { deletedAt: null });
+async function purgeDeletedPhoto() {
+  const pair = await createSyncedPair(server);
+  await pair.first.update('photo', pair.photoId, { deletedAt: DELETED_AT });
+  await pair.first.sync();
   await server.purgeDeletions();
+  return pair;
+}
+
+it('backs up a photo that was restored offline and purged before the next sync', async () => {
+  const { first, second, visitId, photoId } = await purgeDeletedPhoto();
+  await first.update('photo', photoId, { deletedAt: null });
 
   await first.sync();
+  await first.sync();
+
+  await second.sync();
+  expect(await second.readPhotos()).toMatchObject([{ visitId, localPath: expect.any(String) }]);
+});
+
+it('keeps a purged photo that is restored between the push and the pull', async () => {
+  const { first, photoId } = await purgeDeletedPhoto();
+  const api = interceptResponses(first.api, () =>
+    first.update('photo', photoId, { deletedAt: null }),
+  );
+
+  await syncRecords({ diary: first.diary, api });
 
   expect(await first.diary.files.listFiles('photos')).toHaveLength(1);
-  expect(await getBackupSummary(first.diary)).toMatchObject({ unsendablePhotoCount: 1 });
+});
+
+it('does not bring back a purged photo that an offline device only aligned', async () => {
+  const { second, photoId } = await purgeDeletedPhoto();
+  const transform = { scale: 1, rotationDeg: 0, translateX: 0, translateY: 0 };
+  const alignment = { ...transform, source: 'automatic', referenceFrameId: photoId };
+  await second.update('photo', photoId, { alignment });
+
+  await second.sync();
+
+  expect(await second.readPhotos()).toEqual([]);
 });
 
 it('keeps a visit that an offline device moved out of a purged tree', async () => {

@@ -12,8 +12,10 @@ import {
   type Visit,
   visits,
 } from '@/lib/db';
+import type { Diary } from '@/lib/diary';
 
 import { deleteRows, deleteTreeSettings } from './deleteRecords';
+import { recreateRestoredPhotos } from './recreatePhotos';
 
 const UNSYNCED = { pendingGroups: null, isOnServer: false };
 
@@ -59,7 +61,7 @@ async function moveToDetachedCopy(tx: Transaction, visitId: string, tree: Tree):
  * Applies the removals of a complete pull, when a visit's final tree is known. Trees that still
  * hold the user's own visits stay as detached trees. Returns the files to delete after the commit.
  */
-export async function applyRemovals(tx: Transaction, userId: string): Promise<string[]> {
+export async function applyRemovals(tx: Transaction, diary: Diary): Promise<string[]> {
   const removals = await tx.delete(pendingRemovals).returning();
   if (removals.length === 0) {
     return [];
@@ -85,7 +87,7 @@ export async function applyRemovals(tx: Transaction, userId: string): Promise<st
   for (const { visit, tree } of removedVisits) {
     const isPurged = purgedIds.has(visit.id) || purgedIds.has(visit.treeId);
     const hasLocalOnlyPhoto = localOnlyVisitIds.has(visit.id);
-    if (!shouldKeepVisit({ visit, tree, isPurged, hasLocalOnlyPhoto }, userId)) {
+    if (!shouldKeepVisit({ visit, tree, isPurged, hasLocalOnlyPhoto }, diary.userId)) {
       deletedVisitIds.push(visit.id);
       continue;
     }
@@ -110,6 +112,11 @@ export async function applyRemovals(tx: Transaction, userId: string): Promise<st
     .where(isInList(trees.id, treeIds));
   await deleteTreeSettings(tx, treeIds);
 
+  await recreateRestoredPhotos(
+    tx,
+    diary,
+    getIds('photo').filter((id) => purgedIds.has(id)),
+  );
   const keptPhotoIds = new Set([...keptPhotos, ...localOnlyPhotos].map((photo) => photo.id));
   const photoIds = getIds('photo').filter((id) => !keptPhotoIds.has(id));
   const unusedPaths = await deleteRows(tx, { visitIds: deletedVisitIds, photoIds });

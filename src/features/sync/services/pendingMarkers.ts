@@ -6,6 +6,13 @@ function getUnsyncedState(groups: object): { pendingGroups: string[]; isOnServer
   return { pendingGroups: Object.keys(groups), isOnServer: false };
 }
 
+/** The columns of a photo that is to be pushed whole and then uploaded. */
+export const PENDING_PHOTO = {
+  ...getUnsyncedState(FIELD_GROUPS.photo),
+  uploadState: 'pending' as const,
+  uploadAttemptCount: 0,
+};
+
 /** Marks whole trees as pending, with their original timestamps. */
 export async function markTreesPending(tx: Transaction, where: SQL | undefined): Promise<void> {
   await tx.update(trees).set(getUnsyncedState(FIELD_GROUPS.tree)).where(where);
@@ -19,9 +26,6 @@ export async function markVisitsPending(
 ): Promise<void> {
   const isSelected = and(eq(visits.authorId, userId), where);
   const visitIds = tx.select({ id: visits.id }).from(visits).where(isSelected);
-  await tx
-    .update(photos)
-    .set({ ...getUnsyncedState(FIELD_GROUPS.photo), uploadState: 'pending', uploadAttemptCount: 0 })
-    .where(inArray(photos.visitId, visitIds));
+  await tx.update(photos).set(PENDING_PHOTO).where(inArray(photos.visitId, visitIds));
   await tx.update(visits).set(getUnsyncedState(FIELD_GROUPS.visit)).where(isSelected);
 }

@@ -23,7 +23,7 @@ async function storePage({ diary }: SyncContext, page: PullPage): Promise<void> 
       return [];
     }
     await writeSyncState(tx, { lastPulledAt: diary.platform.clock.getNow().toISOString() });
-    return applyRemovals(tx, diary.userId);
+    return applyRemovals(tx, diary);
   });
   await deleteFiles(diary, unusedPaths);
 }
