@@ -3,6 +3,7 @@ export { copyPhotoFiles, filterStoredPhotos } from './services/copyPhotoFiles';
 export { deleteRecordsPermanently } from './services/deleteRecords';
 export { downloadMissingOriginals } from './services/downloadMissingOriginals';
 export { enqueueRequest, getMembershipUrl } from './services/queuedRequests';
+export { recordOptOuts } from './services/restrictions';
 export { waitForSyncStep } from './services/runSyncStep';
 export { refreshDiary, syncDiary, syncDiaryRecords, syncStatusStore } from './services/syncDiary';
 export { runBackgroundSync } from './services/syncTriggers';

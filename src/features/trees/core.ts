@@ -6,7 +6,7 @@ export { treeNameSchema } from './schema';
 export { countTrees, listSortedTrees } from './services/treeList';
 export {
   deleteTree,
-  deleteTreeInvites,
+  revokeTreeInvites,
   setReminderInterval,
   setTreePrivacy,
 } from './services/treeMutations';

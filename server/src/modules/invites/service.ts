@@ -10,6 +10,7 @@ import { generateToken, hashToken } from '../../tokens.ts';
 import { assertOwner, createTreeNotFoundError } from '../permissions/rules.ts';
 import { findTreeAccess } from '../permissions/service.ts';
 import { getTreeAccess, lockTree, lockUser } from '../sync/locks.ts';
+import { runSyncWrite } from '../sync/write.ts';
 import type { CreatedInvite, InviteList } from './schemas.ts';
 
 const INVITE_TTL_DAYS = 14;
@@ -71,7 +72,7 @@ export function revokeInvite(
   userId: string,
   inviteId: string,
 ): Promise<void> {
-  return runTransaction(db, async (tx) => {
+  return runSyncWrite(db, async ({ tx, feed }) => {
     const [invite] = await tx.select().from(invites).where(eq(invites.id, inviteId));
     if (!invite) throw createTreeNotFoundError();
     assertOwner(getTreeAccess(await lockTree(tx, invite.treeId), userId));
@@ -80,5 +81,7 @@ export function revokeInvite(
       .update(invites)
       .set({ revokedAt: clock.now() })
       .where(and(eq(invites.id, inviteId), isNull(invites.revokedAt)));
+    // With this commit in its cursor, the owner's device notices a restore from an earlier backup.
+    feed.add([userId], 'tree', invite.treeId);
   });
 }

@@ -7,7 +7,7 @@ import {
   refreshDiary,
   syncDiaryRecords,
 } from '@/features/sync/core';
-import { deleteTreeInvites } from '@/features/trees/core';
+import { revokeTreeInvites } from '@/features/trees/core';
 import type { ApiClient } from '@/lib/api';
 import { memberships, queuedRequests } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
@@ -28,7 +28,7 @@ async function changeMembers(
 ): Promise<void> {
   await syncDiaryRecords(diary);
   await callApi(diary.platform, sendRequest);
-  await diary.database.write((tx) => deleteTreeInvites(tx, treeId));
+  await diary.database.write((tx) => revokeTreeInvites(tx, treeId));
   await refreshDiary(diary);
 }
 

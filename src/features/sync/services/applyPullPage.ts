@@ -17,6 +17,7 @@ import {
 
 import { mergeRecord, type PulledRecords } from '../utils/wireFormat';
 import { markVisitsPending } from './pendingMarkers';
+import { clearRemovals, recordOptOuts, recordRemoval } from './restrictions';
 
 type PullPage = ApiSchemas['PullResponse'];
 type SyncRecord = ApiSchemas['SyncRecord'];
@@ -64,7 +65,7 @@ async function storeTrees(tx: Transaction, userId: string, page: PullPage): Prom
   }
 }
 
-async function storeMembers(tx: Transaction, page: PullPage): Promise<void> {
+async function storeMembers(tx: Transaction, userId: string, page: PullPage): Promise<void> {
   for (const { id, createdAt, displayName, avatarUrl } of filterRecords(page, 'user')) {
     const user = { id, createdAt, displayName: displayName ?? '', avatarUrl };
     await tx.insert(users).values(user).onConflictDoUpdate({ target: users.id, set: user });
@@ -74,6 +75,11 @@ async function storeMembers(tx: Transaction, page: PullPage): Promise<void> {
     joinedAt: record.createdAt,
   }));
   if (rows.length > 0) {
+    await clearRemovals(tx, rows);
+    await recordOptOuts(
+      tx,
+      rows.filter((row) => row.userId === userId),
+    );
     await tx
       .insert(memberships)
       .values(rows)
@@ -98,6 +104,9 @@ async function storeRemovals(tx: Transaction, page: PullPage): Promise<void> {
       await tx
         .delete(memberships)
         .where(and(eq(memberships.treeId, treeId), eq(memberships.userId, userId)));
+      if (reason === 'deleted') {
+        await recordRemoval(tx, { treeId, userId });
+      }
     } else if (entity === 'user') {
       await tx.delete(users).where(eq(users.id, id));
     } else {
@@ -121,6 +130,6 @@ export async function applyPullPage(
   const photoRows = await mergeRecords(tx, 'photo', filterRecords(page, 'photo'));
   photoRows.forEach(updateUploadState);
   await storeRows(tx, 'photo', photoRows, 'replace');
-  await storeMembers(tx, page);
+  await storeMembers(tx, userId, page);
   await storeRemovals(tx, page);
 }

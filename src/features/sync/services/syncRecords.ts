@@ -1,26 +1,16 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
 
 import { ApiError } from '@/lib/api';
-import { memberships, queuedRequests, type Transaction, trees, visits } from '@/lib/db';
+import { trees, visits } from '@/lib/db';
 import type { Diary } from '@/lib/diary';
 
 import { markTreesPending, markVisitsPending } from './pendingMarkers';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { getMembershipUrl, sendQueuedRequests } from './queuedRequests';
+import { sendQueuedRequests } from './queuedRequests';
+import { requeueRestrictions } from './restrictions';
 import type { SyncContext } from './syncContext';
 import { writeSyncState } from './syncState';
-
-/** Queued requests precede the push, so no visit is public before its opt-out is back. */
-async function requeueOptOuts(tx: Transaction, userId: string): Promise<void> {
-  const isOwnOptOut = and(eq(memberships.userId, userId), eq(memberships.isHiddenFromPublic, true));
-  for (const { treeId } of await tx.select().from(memberships).where(isOwnOptOut)) {
-    await tx
-      .insert(queuedRequests)
-      .values({ method: 'put', url: getMembershipUrl(treeId), body: { isHiddenFromPublic: true } })
-      .onConflictDoNothing();
-  }
-}
 
 /** The server was restored from a backup, so it may lack anything that it had acknowledged. */
 async function resetSyncState({ database, userId }: Diary): Promise<void> {
@@ -29,7 +19,7 @@ async function resetSyncState({ database, userId }: Diary): Promise<void> {
     const attachedTreeIds = tx.select({ id: trees.id }).from(trees).where(isAttached);
     await markTreesPending(tx, and(eq(trees.ownerId, userId), isAttached));
     await markVisitsPending(tx, userId, inArray(visits.treeId, attachedTreeIds));
-    await requeueOptOuts(tx, userId);
+    await requeueRestrictions(tx, userId);
     await writeSyncState(tx, { cursor: null, lastCommitId: null });
   });
 }

@@ -78,8 +78,8 @@ export function setReminderInterval(
 }
 
 /** Mirrors the server, which revokes them on a deletion, a transfer or a keeper's removal. */
-export async function deleteTreeInvites(tx: Transaction, treeId: string): Promise<void> {
-  await tx.delete(invites).where(eq(invites.treeId, treeId));
+export async function revokeTreeInvites(tx: Transaction, treeId: string): Promise<void> {
+  await tx.update(invites).set({ revoked: true }).where(eq(invites.treeId, treeId));
 }
 
 /** Marks only the tree row, so that a restore brings back exactly the visits that were live. */
@@ -87,6 +87,6 @@ export function deleteTree(diary: Diary, treeId: string): Promise<void> {
   return writeRecords(diary, async (writer) => {
     await requireOwnTree(diary, writer, treeId);
     await writer.update('tree', treeId, { deletedAt: writer.timestamp });
-    await deleteTreeInvites(writer.tx, treeId);
+    await revokeTreeInvites(writer.tx, treeId);
   });
 }

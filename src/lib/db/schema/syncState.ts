@@ -24,11 +24,20 @@ export const rejectedEdits = sqliteTable('rejected_edits', {
   text: text().notNull(),
 });
 
+const REQUEST_METHODS = ['post', 'put', 'patch', 'delete'] as const;
+
 /** Idempotent requests, such as a like, that are sent before the next push. */
 export const queuedRequests = sqliteTable('queued_requests', {
   id: integer().primaryKey({ autoIncrement: true }),
-  method: text({ enum: ['post', 'put', 'patch', 'delete'] }).notNull(),
+  method: text({ enum: REQUEST_METHODS }).notNull(),
   /** A later request to the same URL replaces the earlier one. */
   url: text().notNull().unique(),
+  body: text({ mode: 'json' }),
+});
+
+/** The requests behind removals and opt-outs, for a server that was restored from a backup. */
+export const restrictions = sqliteTable('restrictions', {
+  method: text({ enum: REQUEST_METHODS }).notNull(),
+  url: text().primaryKey(),
   body: text({ mode: 'json' }),
 });

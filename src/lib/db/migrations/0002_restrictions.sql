@@ -1,0 +1,5 @@
+CREATE TABLE `restrictions` (
+	`method` text NOT NULL,
+	`url` text PRIMARY KEY NOT NULL,
+	`body` text
+);
