@@ -163,6 +163,9 @@ const STORY_ROWS = [
   ]),
   createRow('GET /me/follows', 'list the own follows', SIGNED_IN_READ, () => ['/me/follows']),
   createRow('GET /me/blocks', 'list the own blocks', SIGNED_IN_READ, () => ['/me/blocks']),
+  createRow('GET /me/former-memberships', 'list the own former memberships', SIGNED_IN_READ, () => [
+    '/me/former-memberships',
+  ]),
   createRow('GET /feed', 'read the own feed', SIGNED_IN_READ, () => ['/feed']),
 ];
 

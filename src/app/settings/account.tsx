@@ -1,1 +1,12 @@
-export { AccountScreen as default } from '@/features/account';
+import type { ReactElement } from 'react';
+
+import { AccountScreen } from '@/features/account';
+import { FormerTreeGroup } from '@/features/memberships';
+
+export default function AccountRoute(): ReactElement {
+  return (
+    <AccountScreen>
+      <FormerTreeGroup />
+    </AccountScreen>
+  );
+}

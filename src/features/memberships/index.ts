@@ -1,3 +1,4 @@
+export { FormerTreeGroup } from './components/FormerTreeGroup';
 export { HandOverOffer } from './components/HandOverOffer';
 export { SharedTreeGroup } from './components/SharedTreeGroup';
 export { TreeKeepers } from './components/TreeKeepers';

@@ -1,7 +1,22 @@
-import { describeJsonBody } from '../../http/openApi.ts';
+import { createRoute } from '@hono/zod-openapi';
+
+import {
+  BEARER_SECURITY,
+  describeErrors,
+  describeJsonBody,
+  describeJsonResponse,
+} from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { createActionRoute } from '../auth/createActionRoute.ts';
-import { memberParamsSchema, optOutSchema, transferSchema, treeParamsSchema } from './schemas.ts';
+import { requireUser } from '../auth/middleware.ts';
+import { listFormerMemberships } from './formerMemberships.ts';
+import {
+  formerMembershipsSchema,
+  memberParamsSchema,
+  optOutSchema,
+  transferSchema,
+  treeParamsSchema,
+} from './schemas.ts';
 import { removeMember, setHiddenFromPublic, transferOwnership } from './service.ts';
 
 export const memberRoutes = createRouter();
@@ -66,4 +81,20 @@ memberRoutes.openapi(
     });
     return c.body(null, 204);
   },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/me/former-memberships',
+    operationId: 'listFormerMemberships',
+    summary: 'List the trees that the user no longer keeps and that still hold their visits',
+    security: BEARER_SECURITY,
+    middleware: [requireUser] as const,
+    responses: {
+      200: describeJsonResponse(formerMembershipsSchema, 'The latest to end first'),
+      ...describeErrors('unauthorized'),
+    },
+  }),
+  async (c) => c.json(await listFormerMemberships(c.var.dependencies, c.var.user.id), 200),
 );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupStatusLine } from '@/features/sync';
@@ -14,7 +14,12 @@ import { ProfileGroup } from '../components/ProfileGroup';
 import { SignedInBoundary } from '../components/SignedInBoundary';
 import { SignOutGroup } from '../components/SignOutGroup';
 
-export function AccountScreen(): ReactElement {
+export interface AccountScreenProps {
+  /** Settings of later features. */
+  children?: ReactNode;
+}
+
+export function AccountScreen({ children }: AccountScreenProps): ReactElement {
   return (
     <SignedInBoundary>
       {(account) => (
@@ -28,6 +33,7 @@ export function AccountScreen(): ReactElement {
           </Card>
           <ProfileGroup account={account} />
           <BackupGroup />
+          {children}
           <SignOutGroup />
           <SettingsGroup>
             <SettingsRow

@@ -49,6 +49,16 @@ export const membershipStrings = {
     privateTree: 'This tree is private. This applies if it ever becomes a public story.',
     queued: 'Saved on this phone. It takes effect once you’re back online.',
   },
+  formerTrees: {
+    title: 'Trees you no longer keep',
+    label: (treeName: string | null): string =>
+      `Hide my visits to ${treeName === null ? 'a private tree' : `“${treeName}”`}`,
+    detail: (visitCount: number, date: string): string =>
+      `${formatCount(visitCount, 'visit')} · Kept until ${date}`,
+    footnote:
+      'Your visits stay with the tree’s keepers. Hidden ones never show in its public story.',
+    offline: 'You’re offline. You can change this once you’re back online.',
+  },
   removal: {
     action: 'Remove from tree',
     title: (name: string): string => `Remove ${name}?`,
