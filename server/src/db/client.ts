@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The app's own request timeout. Until then a burst waits for a free connection, and does not fail. */
+const POOL_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -12,11 +14,19 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or one of its transactions. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+/** The pool would otherwise apply one timeout both to its queue and to an unreachable database. */
+class TimeoutClient extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super({ ...config, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  }
+}
+
 export function createDatabase(url: string, poolSize: number, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    Client: TimeoutClient,
+    connectionTimeoutMillis: POOL_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Releases the row locks of a replica that disappeared without closing its connections.

@@ -5,7 +5,7 @@ const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOST|ENOTFOU
 
 /** node-postgres raises these errors without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|Query read timeout)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|timeout expired|Query read timeout)/;
 
 /** Returns the driver's error when `error` is Drizzle's wrapper around it. */
 export function unwrapQueryError(error: unknown): unknown {
