@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { photos, visits, type PhotoRow } from '../../db/schema/trees.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { uploadPhoto } from '../photos/service.ts';
+import { hashFile, uploadPhoto } from '../photos/service.ts';
 import type { PhotoChange, VisitChange } from '../sync/recordSchemas.ts';
 import { preparePhoto } from './preparePhoto.ts';
 import { pushOwnChanges } from './pushOwnChanges.ts';
@@ -17,10 +17,6 @@ interface NewVisit {
   note: string;
   chosenDay: string | null;
   browserOffsetMinutes: number;
-}
-
-function hashFile(file: Buffer): string {
-  return createHash('sha256').update(file).digest('hex');
 }
 
 /**

@@ -1,8 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { memberships, visits, type TreeRow, type VisitRow } from '../../db/schema/trees.ts';
+import { visits, type TreeRow, type VisitRow } from '../../db/schema/trees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
+import { getOverridingTimestamp } from '../sync/push/groups.ts';
 import { pushOwnChanges } from './pushOwnChanges.ts';
 
 /** Throws `not_found` unless the visit is live, in `tree`, and by the user. */
@@ -30,8 +31,10 @@ export async function getOwnVisit(
 /** Soft-deletes the visit on behalf of its author. */
 export function deleteOwnVisit(dependencies: Dependencies, visit: VisitRow): Promise<void> {
   // Only a strictly newer group wins, and a phone's clock may have run ahead.
-  const time = Math.max(dependencies.clock.now().getTime(), visit.deletionUpdatedAt.getTime() + 1);
-  const deletedAt = new Date(time).toISOString();
+  const deletedAt = getOverridingTimestamp(
+    { updatedAt: visit.deletionUpdatedAt.toISOString() },
+    { updatedAt: dependencies.clock.now().toISOString() },
+  );
   return pushOwnChanges(dependencies, visit.authorId, [
     {
       entity: 'visit',
@@ -40,17 +43,4 @@ export function deleteOwnVisit(dependencies: Dependencies, visit: VisitRow): Pro
       groups: { deletion: { updatedAt: deletedAt, deletedAt } },
     },
   ]);
-}
-
-export async function hasOptedOutOfStory(
-  { db }: Dependencies,
-  userId: string,
-  tree: TreeRow,
-): Promise<boolean> {
-  const isOptOut = and(
-    eq(memberships.treeId, tree.id),
-    eq(memberships.userId, userId),
-    eq(memberships.isHiddenFromPublic, true),
-  );
-  return (await db.$count(memberships, isOptOut)) > 0;
 }

@@ -130,3 +130,15 @@ export function setHiddenFromPublic(
     feed.add(getMemberIds(tree), 'membership', formatMembershipId({ treeId, userId }));
   });
 }
+
+export async function hasOptedOutOfStory(
+  { db }: Dependencies,
+  member: MemberKey,
+): Promise<boolean> {
+  return (
+    (await db.$count(
+      memberships,
+      and(matchMember(member), eq(memberships.isHiddenFromPublic, true)),
+    )) > 0
+  );
+}

@@ -32,6 +32,11 @@ interface PhotoContext {
   access: ContentAccess;
 }
 
+/** Returns the value of a photo's `contentHash` or `sourceHash`. */
+export function hashFile(file: Uint8Array): string {
+  return createHash('sha256').update(file).digest('hex');
+}
+
 /** One error for an unknown photo and for one that the user may not know of. */
 function createPhotoNotFoundError(): ApiError {
   return new ApiError('not_found', 'No such photo.');
@@ -114,7 +119,7 @@ export async function uploadPhoto(
       "Only the photo's author uploads it, while a member of its tree.",
     );
   }
-  if (createHash('sha256').update(original).digest('hex') !== photo.contentHash) {
+  if (hashFile(original) !== photo.contentHash) {
     throw new ApiError('hash_mismatch', "The body's SHA-256 differs from the photo's contentHash.");
   }
   if (photo.remoteKey !== null) return photo.remoteKey;

@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
 
-import { hasOptedOutOfStory } from '../../modules/diary/ownVisits.ts';
 import { listDiaryTrees } from '../../modules/diary/trees.ts';
 import { listDiaryVisits, listVisitCovers } from '../../modules/diary/visits.ts';
+import { hasOptedOutOfStory } from '../../modules/members/service.ts';
 import { readCompareSelection } from '../compare/Compare.tsx';
 import { Timeline, TimelineTitle } from '../components/Timeline.tsx';
 import type { PageEnv } from '../context.ts';
@@ -55,7 +55,7 @@ diaryRoutes.get('/diary/trees/:treeId', async (c) => {
       page={page}
       path={path}
       userId={userId}
-      hasOptedOut={await hasOptedOutOfStory(dependencies, userId, tree)}
+      hasOptedOut={await hasOptedOutOfStory(dependencies, { treeId: tree.id, userId })}
       covers={await listVisitCovers(dependencies, tree)}
       selection={readCompareSelection(c)}
       hasAddedVisit={c.req.query('added') !== undefined}
