@@ -11,16 +11,12 @@ export function matchAny(column: PgColumn, values: readonly string[]): SQL {
   return sql`${column} = ANY(${sql.param(values)})`;
 }
 
-function joinList(items: SQL[]): SQL {
-  return sql.join(items, sql`, `);
-}
-
 /** Builds a FROM item named `source`, with the table's columns under their property names. */
 function buildRowSource<Table extends PgTable>(table: Table, rows: PlainRow<Table>[]): SQL {
   const definitions = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
   );
-  return sql`json_to_recordset(${JSON.stringify(rows)}) AS source(${joinList(definitions)})`;
+  return sql`json_to_recordset(${JSON.stringify(rows)}) AS source(${sql.raw(definitions.join(', '))})`;
 }
 
 export async function insertRows<Table extends PgTable>(
@@ -42,10 +38,10 @@ export async function updateRows<Table extends PgTable & { id: PgColumn }>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const assignments = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => sql`${sql.identifier(column.name)} = source.${sql.identifier(key)}`,
+    ([key, column]) => `"${column.name}" = source."${key}"`,
   );
   await db.execute(sql`
-    UPDATE ${table} SET ${joinList(assignments)}
+    UPDATE ${table} SET ${sql.raw(assignments.join(', '))}
     FROM ${buildRowSource(table, rows)}
     WHERE ${table.id} = source.id
   `);

@@ -1,37 +1,20 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
-import { groupBy } from '../../collections.ts';
-import { matchAny } from '../../db/bulk.ts';
-import {
-  photos,
-  visits,
-  type PhotoRow,
-  type TreeRow,
-  type VisitRow,
-} from '../../db/schema/trees.ts';
+import { photos, visits, type TreeRow, type VisitRow } from '../../db/schema/trees.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { isLivePhoto } from '../permissions/publicConditions.ts';
+import { findLivePhotos, PHOTO_COLUMNS, type LivePhoto } from '../photos/livePhotos.ts';
 import { FETCH_SIZE, isAfterCursor, toPage } from '../stories/paging.ts';
 import { PERSON_COLUMNS, toPerson, type Person } from '../users/schemas.ts';
 
 // These reads take the row that `getMemberTree` returns, which has checked the permission.
 
-const PHOTO_COLUMNS = {
-  id: photos.id,
-  visitId: photos.visitId,
-  width: photos.width,
-  height: photos.height,
-  alignment: photos.alignment,
-};
-
-type DiaryPhoto = Pick<PhotoRow, keyof typeof PHOTO_COLUMNS>;
-
 export interface DiaryVisitPage {
   /** `photos` holds only the uploaded ones, so it can be empty. */
   visits: (Pick<VisitRow, 'id' | 'takenAtLocal' | 'isDateEstimated' | 'note'> & {
     author: Person;
-    photos: DiaryPhoto[];
+    photos: LivePhoto[];
   })[];
   nextCursor: string | null;
 }
@@ -39,7 +22,7 @@ export interface DiaryVisitPage {
 export interface VisitCover {
   id: string;
   takenAtLocal: string;
-  photo: DiaryPhoto | null;
+  photo: LivePhoto | null;
 }
 
 export async function listDiaryVisits(
@@ -62,13 +45,7 @@ export async function listDiaryVisits(
     .limit(FETCH_SIZE);
   const { rows, nextCursor } = toPage(fetchedRows, ({ visit }) => visit.takenAt);
 
-  const visitIds = rows.map(({ id }) => id);
-  const photoRows = await db
-    .select(PHOTO_COLUMNS)
-    .from(photos)
-    .where(and(matchAny(photos.visitId, visitIds), isLivePhoto))
-    .orderBy(photos.sortIndex, photos.id);
-  const photosByVisitId = groupBy(photoRows, ({ visitId }) => visitId);
+  const photosByVisitId = await findLivePhotos(db, rows);
 
   return {
     visits: rows.map(({ visit, author }) => ({

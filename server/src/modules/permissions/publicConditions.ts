@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { blocks, takedowns } from '../../db/schema/social.ts';
@@ -6,7 +6,10 @@ import { memberships, photos, trees, visits } from '../../db/schema/trees.ts';
 import type { TargetType } from '../moderation/schemas.ts';
 
 // What people outside a tree may see, as SQL conditions. A condition on a visit needs the visit's
-// tree in the query, and one on a photo needs both. `viewerId` is null for an anonymous viewer.
+// tree in the query, and one on a photo needs both.
+
+/** Null for an anonymous viewer, and a placeholder in a prepared query. */
+export type ViewerId = string | null | Placeholder;
 
 function isTakenDown(targetType: TargetType, targetId: PgColumn): SQL {
   return sql`EXISTS (
@@ -16,7 +19,7 @@ function isTakenDown(targetType: TargetType, targetId: PgColumn): SQL {
 }
 
 /** Holds when either of the two has blocked the other. */
-export function isBlocked(viewerId: string | null, userId: PgColumn): SQL<boolean> {
+export function isBlocked(viewerId: ViewerId, userId: PgColumn): SQL<boolean> {
   if (viewerId === null) return sql`false`;
   return sql`(${userId} IN (
     SELECT ${blocks.blockedId} FROM ${blocks} WHERE ${blocks.blockerId} = ${viewerId}
@@ -33,7 +36,7 @@ function hasOptedOut(userId: PgColumn): SQL<boolean> {
   ))`;
 }
 
-export function isVisibleTree(viewerId: string | null): SQL<boolean> {
+export function isVisibleTree(viewerId: ViewerId): SQL<boolean> {
   return sql`(
     ${trees.privacy} = 'public' AND ${trees.deletedAt} IS NULL
     AND NOT ${isTakenDown('story', trees.id)} AND NOT ${isTakenDown('person', trees.ownerId)}
@@ -45,7 +48,7 @@ export function isVisibleTree(viewerId: string | null): SQL<boolean> {
 export const isLivePhoto: SQL<boolean> = sql`(${photos.remoteKey} IS NOT NULL AND ${photos.deletedAt} IS NULL)`;
 
 /** A visit appears once one of its photos is uploaded. This does not include `isVisibleTree`. */
-export function isVisibleInStory(viewerId: string | null): SQL<boolean> {
+export function isVisibleInStory(viewerId: ViewerId): SQL<boolean> {
   // coalesce keeps this one filter; as joins, its subqueries take PostgreSQL longer to plan than to
   // run. The photo test is no EXISTS, which PostgreSQL may answer by hashing the whole table.
   return sql`coalesce(
@@ -57,7 +60,7 @@ export function isVisibleInStory(viewerId: string | null): SQL<boolean> {
   )`;
 }
 
-export function isVisibleVisit(viewerId: string | null): SQL<boolean> {
+export function isVisibleVisit(viewerId: ViewerId): SQL<boolean> {
   return sql`(${isVisibleTree(viewerId)} AND ${isVisibleInStory(viewerId)})`;
 }
 
@@ -71,7 +74,7 @@ export const isVisibleInInvite: SQL<boolean> = sql`(
 export const isPublicPhoto: SQL<boolean> = sql`(${isVisibleVisit(null)} AND ${isLivePhoto})`;
 
 /** Holds for a visible tree whose story names `personId`, as its owner or as an author. */
-export function isStoryCrediting(viewerId: string | null, personId: string): SQL<boolean> {
+export function isStoryCrediting(viewerId: ViewerId, personId: string): SQL<boolean> {
   return sql`(
     ${trees.id} IN (
       SELECT ${memberships.treeId} FROM ${memberships}

@@ -15,7 +15,6 @@ import { formatPhotoUrl } from '../photos/keys.ts';
 import { PERSON_COLUMNS, toPerson, type Person } from '../users/schemas.ts';
 import { FETCH_SIZE, isAfterCursor, toPage } from './paging.ts';
 import { personPageSchema, type PersonPage, type StorySummary } from './schemas.ts';
-import { matchViewer } from './service.ts';
 import { selectCoverPhotoId, STORY_IDENTITY_COLUMNS } from './visits.ts';
 
 /** Lists the stories that match `condition` and that the viewer may see, newest tree first. */
@@ -71,10 +70,13 @@ export async function getPersonPage(
     isAfterCursor(cursor, trees.createdAt, trees.id),
   );
   const stories = await findStorySummaries(db, viewerId, condition, FETCH_SIZE);
-  const followCount = await db.$count(
-    userFollows,
-    and(matchViewer(userFollows.followerId, viewerId), eq(userFollows.targetId, personId)),
-  );
+  const followCount =
+    viewerId === null
+      ? 0
+      : await db.$count(
+          userFollows,
+          and(eq(userFollows.followerId, viewerId), eq(userFollows.targetId, personId)),
+        );
 
   const { rows, nextCursor } = toPage(stories, ({ createdAt }) => createdAt);
   return personPageSchema.parse({ person, isFollowed: followCount > 0, stories: rows, nextCursor });

@@ -1,14 +1,15 @@
 import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import { groupBy } from '../../collections.ts';
-import { matchAny } from '../../db/bulk.ts';
 import type { Queryable } from '../../db/client.ts';
-import { photos, trees, visits, type PhotoRow } from '../../db/schema/trees.ts';
+import { prepareOnce } from '../../db/prepareOnce.ts';
+import { photos, trees, visits } from '../../db/schema/trees.ts';
 import { users } from '../../db/schema/users.ts';
-import { isLivePhoto, isVisibleVisit } from '../permissions/publicConditions.ts';
+import { isLivePhoto, isVisibleVisit, type ViewerId } from '../permissions/publicConditions.ts';
 import { formatPhotoUrl } from '../photos/keys.ts';
+import { findLivePhotos, type LivePhoto } from '../photos/livePhotos.ts';
 import { PERSON_COLUMNS, toPerson } from '../users/schemas.ts';
 import { FETCH_SIZE, toPage } from './paging.ts';
+import { TREE_ID, VIEWER_ID, type StoryParameters } from './parameters.ts';
 import type { FeedItem, FeedPage, StoryPhoto } from './schemas.ts';
 
 export const STORY_IDENTITY_COLUMNS = {
@@ -18,7 +19,7 @@ export const STORY_IDENTITY_COLUMNS = {
   isMemorial: sql<boolean>`${trees.memorial} IS NOT NULL`,
 };
 
-function toStoryPhoto({ id, width, height, alignment }: PhotoRow): StoryPhoto {
+function toStoryPhoto({ id, width, height, alignment }: LivePhoto): StoryPhoto {
   return {
     id,
     width,
@@ -29,15 +30,15 @@ function toStoryPhoto({ id, width, height, alignment }: PhotoRow): StoryPhoto {
   };
 }
 
-/** Reads the visits that match `condition` and that the viewer may see, in two queries. */
-async function findVisits(
+/** Selects the visits that match `condition` and that the viewer may see. */
+function selectVisits(
   db: Queryable,
-  viewerId: string | null,
+  viewerId: ViewerId,
   condition: SQL | undefined,
   order: typeof asc,
   limit: number,
-): Promise<(FeedItem & { takenAt: Date })[]> {
-  const rows = await db
+) {
+  return db
     .select({
       id: visits.id,
       takenAt: visits.takenAt,
@@ -53,15 +54,22 @@ async function findVisits(
     .where(and(condition, isVisibleVisit(viewerId)))
     .orderBy(order(visits.takenAt), order(visits.id))
     .limit(limit);
+}
 
-  const visitIds = rows.map(({ id }) => id);
-  const photoRows = await db
-    .select()
-    .from(photos)
-    .where(and(matchAny(photos.visitId, visitIds), isLivePhoto))
-    .orderBy(photos.sortIndex, photos.id);
-  const photosByVisitId = groupBy(photoRows, ({ visitId }) => visitId);
+type SelectedVisit = Awaited<ReturnType<typeof selectVisits>>[number];
 
+const getNewestVisitsQuery = prepareOnce((db) =>
+  selectVisits(db, VIEWER_ID, eq(visits.treeId, TREE_ID), desc, FETCH_SIZE).prepare(
+    'story_newest_visits',
+  ),
+);
+
+const getOldestVisitQuery = prepareOnce((db) =>
+  selectVisits(db, VIEWER_ID, eq(visits.treeId, TREE_ID), asc, 1).prepare('story_oldest_visit'),
+);
+
+async function attachPhotos(db: Queryable, rows: SelectedVisit[]): Promise<FeedItem[]> {
+  const photosByVisitId = await findLivePhotos(db, rows);
   // A visit can lose its last photo between the two queries.
   return rows.flatMap((row) => {
     const visitPhotos = photosByVisitId.get(row.id)?.map(toStoryPhoto);
@@ -69,23 +77,29 @@ async function findVisits(
   });
 }
 
+async function buildPage(db: Queryable, fetchedRows: SelectedVisit[]): Promise<FeedPage> {
+  const { rows, nextCursor } = toPage(fetchedRows, ({ takenAt }) => takenAt);
+  return { visits: await attachPhotos(db, rows), nextCursor };
+}
+
 export async function findVisitPage(
   db: Queryable,
   viewerId: string | null,
   condition: SQL | undefined,
 ): Promise<FeedPage> {
-  const fetchedRows = await findVisits(db, viewerId, condition, desc, FETCH_SIZE);
-  const { rows, nextCursor } = toPage(fetchedRows, ({ takenAt }) => takenAt);
-  return { visits: rows, nextCursor };
+  return buildPage(db, await selectVisits(db, viewerId, condition, desc, FETCH_SIZE));
 }
 
-export async function findOldestVisit(
+export async function findFirstVisitPage(
   db: Queryable,
-  viewerId: string | null,
-  treeId: string,
-): Promise<FeedItem | null> {
-  const [visit] = await findVisits(db, viewerId, eq(visits.treeId, treeId), asc, 1);
-  return visit ?? null;
+  parameters: StoryParameters,
+): Promise<FeedPage & { oldestVisit: FeedItem | null }> {
+  const page = await buildPage(db, await getNewestVisitsQuery(db).execute(parameters));
+  const lastVisits =
+    page.nextCursor === null
+      ? page.visits
+      : await attachPhotos(db, await getOldestVisitQuery(db).execute(parameters));
+  return { ...page, oldestVisit: lastVisits.at(-1) ?? null };
 }
 
 /** Selects the id of the first photo of the newest visit that matches `condition` in a row of `trees`. */

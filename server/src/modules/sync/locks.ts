@@ -1,14 +1,9 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '../../collections.ts';
 import { matchAny } from '../../db/bulk.ts';
 import type { Queryable } from '../../db/client.ts';
-import {
-  fetchPlainRows,
-  getPlainColumns,
-  selectPlainRows,
-  type PlainRow,
-} from '../../db/plainRows.ts';
+import { selectPlainRows, type PlainRow } from '../../db/plainRows.ts';
 import { memberships, trees } from '../../db/schema/trees.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -35,15 +30,7 @@ export async function lockUser(
 
 /** Locks the trees that match `condition`, and only then reads their memberships. */
 export async function lockTrees(tx: Queryable, condition: SQL): Promise<LockedTree[]> {
-  const treeRows = await fetchPlainRows(
-    tx,
-    tx
-      .select(getPlainColumns(trees))
-      .from(trees)
-      .where(condition)
-      .orderBy(trees.id)
-      .for('no key update'),
-  );
+  const treeRows = await selectPlainRows(tx, trees, condition, sql`ORDER BY id FOR NO KEY UPDATE`);
   if (treeRows.length === 0) return [];
 
   const treeIds = treeRows.map((tree) => tree.id);

@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { runTransaction, type Queryable } from '../../../db/client.ts';
+import { prepareOnce } from '../../../db/prepareOnce.ts';
 import { syncChanges, syncSequences } from '../../../db/schema/sync.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/errors.ts';
@@ -18,9 +19,17 @@ const PAGE_SIZE = 1000;
 
 type Page = Omit<PullResponse, 'serverTime'>;
 
+const getHeadQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(syncSequences)
+    .where(eq(syncSequences.userId, sql.placeholder('userId')))
+    .prepare('feed_head'),
+);
+
 /** Returns the cursor at the end of the user's feed. */
 async function getHead(db: Queryable, userId: string): Promise<Cursor> {
-  const [head] = await db.select().from(syncSequences).where(eq(syncSequences.userId, userId));
+  const [head] = await getHeadQuery(db).execute({ userId });
   if (!head) throw new ApiError('unauthorized', 'The account no longer exists.');
   return head;
 }

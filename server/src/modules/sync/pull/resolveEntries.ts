@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { getRequired, groupBy } from '../../../collections.ts';
 import { matchAny } from '../../../db/bulk.ts';
 import type { Queryable } from '../../../db/client.ts';
-import { fetchPlainRows, getPlainColumns, selectPlainRows } from '../../../db/plainRows.ts';
+import { buildPlainColumns, selectPlainRows, type PlainRow } from '../../../db/plainRows.ts';
 import { purgedIds } from '../../../db/schema/sync.ts';
 import { memberships, photos, trees, visits } from '../../../db/schema/trees.ts';
 import { users } from '../../../db/schema/users.ts';
@@ -25,6 +25,12 @@ import type { PullResponse, RemovalReason } from '../schemas.ts';
 
 /** For each id that has a row: the record, or why the user gets a removal in its place. */
 type Resolutions = Map<string, SyncRecord | RemovalReason>;
+
+type PhotoWithVisit = PlainRow<typeof photos> & {
+  treeId: string;
+  authorId: string;
+  isVisitDeleted: boolean;
+};
 
 type Resolver = (tx: Queryable, userId: string, ids: string[]) => Promise<Resolutions>;
 
@@ -60,14 +66,12 @@ const resolveVisits: Resolver = async (tx, userId, ids) => {
 };
 
 const resolvePhotos: Resolver = async (tx, userId, ids) => {
-  const { treeId, authorId } = getPlainColumns(visits);
-  const isVisitDeleted = sql<boolean>`${visits.deletedAt} IS NOT NULL`.as('isVisitDeleted');
-  const query = tx
-    .select({ ...getPlainColumns(photos), treeId, authorId, isVisitDeleted })
-    .from(photos)
-    .innerJoin(visits, eq(visits.id, photos.visitId))
-    .where(matchAny(photos.id, ids));
-  const rows = await fetchPlainRows(tx, query);
+  const { rows } = await tx.execute<PhotoWithVisit>(sql`
+    SELECT ${buildPlainColumns(photos)}, visits.tree_id AS "treeId", visits.author_id AS "authorId",
+      visits.deleted_at IS NOT NULL AS "isVisitDeleted"
+    FROM photos JOIN visits ON visits.id = photos.visit_id
+    WHERE ${matchAny(photos.id, ids)}
+  `);
   const accesses = await findTreeAccesses(
     tx,
     userId,
@@ -84,12 +88,11 @@ const resolvePhotos: Resolver = async (tx, userId, ids) => {
 
 const resolveMemberships: Resolver = async (tx, userId, ids) => {
   const treeIds = ids.map(getMembershipTreeId);
-  const query = tx
-    .select({ ...getPlainColumns(memberships), ownerId: getPlainColumns(trees).ownerId })
-    .from(memberships)
-    .innerJoin(trees, eq(trees.id, memberships.treeId))
-    .where(matchAny(memberships.treeId, treeIds));
-  const rows = await fetchPlainRows(tx, query);
+  const { rows } = await tx.execute<PlainRow<typeof memberships> & { ownerId: string }>(sql`
+    SELECT ${buildPlainColumns(memberships)}, trees.owner_id AS "ownerId"
+    FROM memberships JOIN trees ON trees.id = memberships.tree_id
+    WHERE ${matchAny(memberships.treeId, treeIds)}
+  `);
   const accesses = await findTreeAccesses(tx, userId, treeIds);
 
   const resolutions: Resolutions = new Map(ids.map((id) => [id, 'purged']));
