@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { usePlatform } from '@/lib/platform/hooks';
 import { createQueryClient } from '@/lib/queryClient';
-import { ToastHost } from '@/shared/components';
+import { SheetHost, ToastHost } from '@/shared/components';
 
 import { CrashBoundary } from './CrashBoundary';
 import { LaunchGate } from './LaunchGate';
@@ -23,9 +22,9 @@ export function RootLayout(): ReactElement {
           <ThemeProvider>
             <CrashBoundary crashReporter={crashReporter}>
               <LaunchGate>
-                <BottomSheetModalProvider>
+                <SheetHost>
                   <RootNavigator />
-                </BottomSheetModalProvider>
+                </SheetHost>
               </LaunchGate>
             </CrashBoundary>
             <ToastHost />

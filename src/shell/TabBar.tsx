@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/shared/components';
 import { shellStrings } from '@/shared/constants/strings/shell';
-import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 const TABS = [
@@ -21,6 +22,7 @@ const SELECTED_ICON_STROKE = 2.4;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   function selectTab(route: { key: string; name: string }): void {
     // A list scrolls to its top on this event.
@@ -52,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(route)}
-              style={styles.tab}
+              style={[styles.tab, !hasLargeText && styles.equalWidth]}
             >
               <Glyph
                 size={23}
@@ -62,8 +64,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Text
                 variant="small"
                 color={color}
-                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-                style={isSelected && styles.selectedLabel}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={isSelected && !hasLargeText && styles.selectedLabel}
               >
                 {label}
               </Text>
@@ -77,6 +79,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  // With large text, the longest label needs more than an equal share.
+  equalWidth: { flexBasis: 0 },
   selectedLabel: { fontWeight: '700' },
 });

@@ -13,6 +13,7 @@ export { MoveVisitScreen } from './screens/MoveVisitScreen';
 export { NewTreeScreen } from './screens/NewTreeScreen';
 export { MemorialCard } from './components/MemorialCard';
 export { TreeHeading } from './components/TreeHeading';
-export { TreeHero, useHeroHeight } from './components/TreeHero';
+export { TreeHero } from './components/TreeHero';
+export { TreePageSkeleton } from './components/TreePageSkeleton';
 export { TreePaper } from './components/TreePaper';
 export { TreeTopBar, useTopBarHeight } from './components/TreeTopBar';

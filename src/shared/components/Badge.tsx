@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MAX_OVERLAY_FONT_SCALE, type ColorName, radii, spacing } from '../constants/theme';
+import { MAX_FONT_SCALE, type ColorName, radii, spacing } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Badge({ label, tone = 'accent', icon, style }: BadgeProps): Reac
       <Text
         variant={tone === 'onPhoto' ? 'caption' : 'small'}
         color={content}
-        maxFontSizeMultiplier={tone === 'onPhoto' ? MAX_OVERLAY_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={tone === 'onPhoto' ? MAX_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

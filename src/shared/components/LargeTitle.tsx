@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
 import { useHasLargeText } from '../hooks/useHasLargeText';
+import { DisplayTitle } from './DisplayTitle';
 import { Text } from './Text';
 
 export interface LargeTitleProps {
@@ -18,9 +19,7 @@ export function LargeTitle({ title, subtitle, trailing, style }: LargeTitleProps
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
-        <Text role="heading" variant="display" style={styles.title}>
-          {title}
-        </Text>
+        <DisplayTitle style={styles.title}>{title}</DisplayTitle>
         {trailing}
       </View>
       {subtitle !== undefined && (

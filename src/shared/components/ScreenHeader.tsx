@@ -5,8 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '../constants/strings/common';
-import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '../constants/theme';
+import { MAX_FONT_SCALE, sizes, spacing } from '../constants/theme';
 import { useGoBack } from '../hooks/useGoBack';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -29,9 +30,11 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack(fallbackHref);
+  const hasLargeText = useHasLargeText();
+  const sideStyle = [styles.side, !hasLargeText && styles.fill];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={commonStrings[leading]}
@@ -42,14 +45,15 @@ export function ScreenHeader({
         <Text
           role="heading"
           variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          numberOfLines={1}
-          style={styles.title}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          align="center"
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={hasLargeText ? styles.fill : styles.title}
         >
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
@@ -62,7 +66,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  side: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
   title: { maxWidth: '56%' },
 });

@@ -3,12 +3,21 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../constants/theme';
+import { useIsOpenOnScreen } from '../hooks/useIsOpenOnScreen';
+import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { ThemeContext, useTheme } from '../hooks/useTheme';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
@@ -26,6 +35,7 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** It leaves while another screen covers its own, as after a link, and returns with its screen. */
 export function Sheet({
   isOpen,
   onClose,
@@ -37,6 +47,8 @@ export function Sheet({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isVisible = useIsOpenOnScreen(isOpen);
+  const sheetId = useSheetStackEntry(isVisible);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const onCloseRef = useRef(onClose);
@@ -46,7 +58,7 @@ export function Sheet({
   });
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isVisible) {
       return undefined;
     }
     const modal = modalRef.current;
@@ -65,9 +77,13 @@ export function Sheet({
         modal?.dismiss();
       }
     };
-  }, [isOpen]);
+  }, [isVisible]);
 
-  // The library mounts a new backdrop whenever this function changes.
+  // The library mounts a new container or backdrop whenever its function changes.
+  const renderContainer = useCallback(
+    (props: PropsWithChildren) => <SheetContainer {...props} sheetId={sheetId} />,
+    [sheetId],
+  );
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <SheetBackdrop {...props} isTinted={isScreenDimmed} onPress={() => onCloseRef.current()} />
@@ -93,7 +109,7 @@ export function Sheet({
       enablePanDownToClose={canSwipeToClose}
       enableContentPanningGesture={canSwipeToClose}
       onDismiss={handleDismiss}
-      containerComponent={SheetContainer}
+      containerComponent={renderContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={[styles.background, { backgroundColor: theme.colors.background }]}

@@ -5,14 +5,25 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 
 import { commonStrings } from '../constants/strings/common';
 import { radii, spacing } from '../constants/theme';
+import { useTopSheetId } from '../hooks/useSheetStack';
 import { useTheme } from '../hooks/useTheme';
 
 // The library's own parts announce themselves as sliders, and its backdrop closes without asking.
 
-/** VoiceOver skips only the siblings of a modal view, and this one is a sibling of the screens. */
-export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+export interface SheetContainerProps extends PropsWithChildren {
+  sheetId: string;
+}
+
+/** Screen readers reach only the top sheet. */
+export function SheetContainer({ sheetId, children }: SheetContainerProps): ReactElement {
+  const isTopSheet = useTopSheetId() === sheetId;
   return (
-    <View accessibilityViewIsModal style={styles.container}>
+    <View
+      collapsable={false}
+      accessibilityViewIsModal={isTopSheet}
+      aria-hidden={!isTopSheet}
+      style={styles.container}
+    >
       {children}
     </View>
   );

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, typography } from '../constants/theme';
+import { type ColorName, MAX_FONT_SCALE, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
-/** Headings are large already. Like the system's own, they grow less, so that a word fits a line. */
-const MAX_HEADING_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
-  display: 1.4,
-  title: 1.6,
-  cardTitle: 1.7,
-};
+const HEADING_VARIANTS: (keyof typeof typography)[] = ['display', 'title', 'cardTitle'];
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -27,7 +22,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={HEADING_VARIANTS.includes(variant) ? MAX_FONT_SCALE : undefined}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

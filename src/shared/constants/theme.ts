@@ -132,8 +132,8 @@ export const fonts = {
   serifItalic: 'Newsreader_400Regular_Italic',
 } as const;
 
-/** Limits the system's text size in bars, and over photos, which the text would otherwise cover. */
-export const MAX_OVERLAY_FONT_SCALE = 1.4;
+/** The limit for headings, bars and labels over photos. Other text follows the system beyond it. */
+export const MAX_FONT_SCALE = 2;
 
 export const typography = {
   display: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 38, letterSpacing: -0.4 },

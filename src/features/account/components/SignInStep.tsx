@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Banner, DisplayTitle, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
 import { spacing } from '@/shared/constants/theme';
 import { getErrorMessage } from '@/shared/utils/errors';
 
@@ -30,9 +30,7 @@ export function SignInStep(props: SignInStepProps): ReactElement {
         <RingsMark size={MARK_SIZE} icon={icon} />
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
+        <DisplayTitle>{title}</DisplayTitle>
         <Text color="textSecondary">{message}</Text>
       </View>
       {children}

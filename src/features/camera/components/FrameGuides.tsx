@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/shared/components';
-import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { Size } from '@/shared/types/size';
 
@@ -26,7 +26,7 @@ export function FrameGuides({ frameSize, aim, caption, children }: FrameGuidesPr
         <View style={styles.top}>{children}</View>
         {caption !== undefined && (
           <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
-            <Text variant="caption" color="onPhoto" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+            <Text variant="caption" color="onPhoto" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {caption}
             </Text>
           </View>

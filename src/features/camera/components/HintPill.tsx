@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/shared/components';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export interface HintPillProps {
@@ -23,7 +23,7 @@ export function HintPill({ icon, label, isSuccess = false }: HintPillProps): Rea
       <Icon icon={icon} color={color} />
       <Text
         variant="bodyStrong"
-        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={color}
         style={styles.label}
       >

@@ -15,7 +15,7 @@ import {
   type PairSide,
   type VisitPair,
 } from '../utils/visitPair';
-import { THUMBNAIL_ITEM_WIDTH, VisitThumbnail } from './VisitThumbnail';
+import { useThumbnailWidth, VisitThumbnail } from './VisitThumbnail';
 
 export interface VisitPairPickerProps {
   /** Oldest first. */
@@ -32,6 +32,7 @@ export function VisitPairPicker({
 }: VisitPairPickerProps): ReactElement {
   const listRef = useRef<FlatList<ComparableVisit>>(null);
   const isReducedMotion = useReducedMotion();
+  const thumbnailWidth = useThumbnailWidth();
   // The active side follows its visit, which changes sides when it passes the other one.
   const [activeVisitId, setActiveVisitId] = useState(pair.then.visit.id);
   const activeSide = findPairSide(pair, activeVisitId) ?? 'then';
@@ -74,8 +75,8 @@ export function VisitPairPicker({
         keyExtractor={({ visit }) => visit.id}
         getItemLayout={(_, index) => ({
           index,
-          length: THUMBNAIL_ITEM_WIDTH,
-          offset: index * THUMBNAIL_ITEM_WIDTH,
+          length: thumbnailWidth,
+          offset: index * thumbnailWidth,
         })}
         windowSize={5}
         contentContainerStyle={styles.strip}

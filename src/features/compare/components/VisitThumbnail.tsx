@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
 import { Text, Touchable } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
-import { opacities, radii, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
 import type { ComparableVisit, PairSide } from '../utils/visitPair';
 
-export const THUMBNAIL_ITEM_WIDTH = 72;
 const PHOTO_SIZE = 60;
-/** The label has to fit the item's fixed width. */
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MIN_ITEM_WIDTH = 72;
+/** The width of the longest label at 100% text. */
+const LABEL_WIDTH = 60;
+
+export function useThumbnailWidth(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.max(MIN_ITEM_WIDTH, LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
+}
 
 export interface VisitThumbnailProps {
   visitCover: ComparableVisit;
@@ -24,13 +29,14 @@ export interface VisitThumbnailProps {
 
 export function VisitThumbnail({ visitCover, side, onPress }: VisitThumbnailProps): ReactElement {
   const { colors } = useTheme();
+  const width = useThumbnailWidth();
   const { takenAtLocal } = visitCover.visit;
   const date = formatLocalDate(takenAtLocal);
   return (
     <Touchable
       aria-label={side ? strings.photoLabel(strings.sides[side], date) : strings.visitLabel(date)}
       onPress={onPress}
-      style={styles.item}
+      style={[styles.item, { width }]}
     >
       <View style={[styles.ring, side && { borderColor: colors.primary }]}>
         <PhotoImage
@@ -42,7 +48,7 @@ export function VisitThumbnail({ visitCover, side, onPress }: VisitThumbnailProp
         variant="small"
         color={side ? 'text' : 'textSecondary'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {side ? strings.sides[side] : formatLocalDate(takenAtLocal, 'monthYearShort')}
       </Text>
@@ -51,7 +57,7 @@ export function VisitThumbnail({ visitCover, side, onPress }: VisitThumbnailProp
 }
 
 const styles = StyleSheet.create({
-  item: { width: THUMBNAIL_ITEM_WIDTH, alignItems: 'center', gap: spacing.xs },
+  item: { alignItems: 'center', gap: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.control },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.small },
   dimmed: { opacity: opacities.pressed },

@@ -32,7 +32,7 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
   }));
   const isEmpty = selection.size === 0;
 
-  function togglePhotos(toggledPhotos: ImportSource[]): void {
+  function toggleSelection(toggledPhotos: ImportSource[]): void {
     setSelection(togglePhotos(selection, toggledPhotos));
   }
 
@@ -71,14 +71,14 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
         </Text>
         <Chip
           label={areAllSelected(selection, photos) ? strings.deselectAll : strings.selectAll}
-          onPress={() => togglePhotos(photos)}
+          onPress={() => toggleSelection(photos)}
         />
       </View>
       <FlashList
         data={splitIntoChunks(photos, COLUMN_COUNT)}
         extraData={selection}
         renderItem={({ item }) => (
-          <PhotoRow photos={item} selection={selection} showsDates onToggle={togglePhotos} />
+          <PhotoRow photos={item} selection={selection} showsDates onToggle={toggleSelection} />
         )}
       />
       <DestinationSheet

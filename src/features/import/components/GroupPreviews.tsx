@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
-import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import type { ImportGroup } from '../types';
@@ -27,7 +27,7 @@ export function GroupPreviews({ group }: { group: ImportGroup }): ReactElement {
                 <Text
                   variant="captionStrong"
                   color="onPhoto"
-                  maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {strings.morePhotos(hiddenCount)}
                 </Text>

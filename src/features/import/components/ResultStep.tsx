@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   type ButtonProps,
+  DisplayTitle,
   RingsMark,
   Screen,
   ScreenHeader,
@@ -74,9 +75,9 @@ export function ResultStep({ outcome, targetTreeId, onChooseMore }: ResultStepPr
     >
       <View style={styles.summary}>
         <RingsMark icon={addedCount > 0 ? Check : Images} />
-        <Text role="heading" accessibilityLiveRegion="polite" variant="display" align="center">
+        <DisplayTitle accessibilityLiveRegion="polite" align="center">
           {draftId === null ? strings.title(addedCount) : strings.readyTitle(addedCount)}
-        </Text>
+        </DisplayTitle>
         <Text color="textSecondary" align="center">
           {sentences.filter(Boolean).join(' ')}
         </Text>

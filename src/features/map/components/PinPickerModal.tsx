@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastHost } from '@/shared/components';
+import { useIsOpenOnScreen } from '@/shared/hooks/useIsOpenOnScreen';
 
 import { PinPicker, type PinPickerProps } from './PinPicker';
 
@@ -13,9 +14,10 @@ export interface PinPickerModalProps extends PinPickerProps {
 
 export function PinPickerModal({ isVisible, ...pickerProps }: PinPickerModalProps): ReactElement {
   const isReducedMotion = useReducedMotion();
+  const isOpenOnScreen = useIsOpenOnScreen(isVisible);
   return (
     <Modal
-      visible={isVisible}
+      visible={isOpenOnScreen}
       animationType={isReducedMotion ? 'none' : 'slide'}
       statusBarTranslucent
       navigationBarTranslucent

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePermission } from '@/lib/platform/hooks';
-import { Button, RingsMark, Screen, showErrorToast, Text } from '@/shared/components';
+import { Button, DisplayTitle, RingsMark, Screen, showErrorToast, Text } from '@/shared/components';
 import { onboardingStrings } from '@/shared/constants/strings/onboarding';
 
 const ICONS = { camera: Camera, location: MapPin, notifications: Bell };
@@ -46,9 +46,7 @@ export function PermissionStep({ kind, progressLabel, onNext }: PermissionStepPr
       <Text variant="overline" color="textSecondary">
         {progressLabel}
       </Text>
-      <Text role="heading" variant="display">
-        {title}
-      </Text>
+      <DisplayTitle>{title}</DisplayTitle>
       <Text color="textSecondary">{message}</Text>
     </Screen>
   );

@@ -3,7 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Icon, Screen, Text } from '@/shared/components';
+import { Button, DisplayTitle, Icon, Screen, Text } from '@/shared/components';
 import { onboardingStrings } from '@/shared/constants/strings/onboarding';
 import { spacing } from '@/shared/constants/theme';
 
@@ -37,9 +37,7 @@ export function WelcomeStep({ onStart, onSignIn }: WelcomeStepProps): ReactEleme
       <View style={styles.illustration}>
         <WelcomeIllustration size={Math.max(availableSize, MIN_ILLUSTRATION_SIZE)} />
       </View>
-      <Text role="heading" variant="display">
-        {onboardingStrings.headline}
-      </Text>
+      <DisplayTitle>{onboardingStrings.headline}</DisplayTitle>
       {FACTS.map(({ icon, text }) => (
         <View key={text} style={styles.fact}>
           <Icon icon={icon} color="textSecondary" />

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef } from 'react';
@@ -6,8 +7,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { searchStrings } from '@/shared/constants/strings/search';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
+import { radii, sizes, spacing } from '@/shared/constants/theme';
 import { useGoBack } from '@/shared/hooks/useGoBack';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export interface SearchBarProps {
@@ -18,6 +20,7 @@ export interface SearchBarProps {
 export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement {
   const { colors, isDark } = useTheme();
   const goBack = useGoBack();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -26,7 +29,10 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, hasLargeText && styles.barWithBackButton]}>
+      {hasLargeText && (
+        <IconButton icon={ChevronLeft} label={commonStrings.cancel} onPress={goBack} />
+      )}
       <View style={[styles.field, { backgroundColor: colors.surface }]}>
         <Icon icon={Search} size={18} />
         <TextInput
@@ -47,9 +53,11 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
         />
         {text !== '' && <IconButton icon={X} label={searchStrings.clear} onPress={clearText} />}
       </View>
-      <Touchable onPress={goBack} style={styles.cancel}>
-        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>{commonStrings.cancel}</Text>
-      </Touchable>
+      {!hasLargeText && (
+        <Touchable onPress={goBack} style={styles.cancel}>
+          <Text>{commonStrings.cancel}</Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
+  barWithBackButton: { alignItems: 'center', gap: 0, paddingLeft: spacing.xs },
   field: {
     flex: 1,
     flexDirection: 'row',

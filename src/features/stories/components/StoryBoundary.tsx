@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useIsOffline } from '@/lib/platform/hooks';
 import { Screen, ScreenHeader } from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 
@@ -17,23 +18,27 @@ export interface LoadedStoryProps {
 }
 
 export interface StoryBoundaryProps {
-  skeleton?: ReactNode;
+  /** Replaces the whole screen, header included, while the story loads. */
+  loadingScreen?: ReactNode;
   children: (props: LoadedStoryProps) => ReactNode;
 }
 
 /** Renders a screen for the route's story, and else says why there is none. */
-export function StoryBoundary({ skeleton, children }: StoryBoundaryProps): ReactNode {
+export function StoryBoundary({ loadingScreen, children }: StoryBoundaryProps): ReactNode {
   const { treeId } = useLocalSearchParams<{ treeId: string }>();
   const query = useStory(treeId);
+  const isOffline = useIsOffline();
 
   if (query.data !== undefined && !isNotFoundError(query.error)) {
     return children({ story: query.data, query });
+  }
+  if (loadingScreen !== undefined && query.isPending && !isOffline) {
+    return loadingScreen;
   }
   return (
     <Screen layout="fixed" header={<ScreenHeader title={strings.title} />}>
       <RemoteBoundary
         query={query}
-        skeleton={skeleton}
         notFound={{ title: strings.notFoundTitle, message: strings.notFoundMessage }}
       >
         {() => null}

@@ -59,7 +59,7 @@ export function StoryPage({ story, query }: LoadedStoryProps): ReactElement {
         onPress: () => router.push(`/tree/${story.id}`),
       });
     }
-    menu.open({
+    menu.openMenu({
       title: story.name,
       target: { targetType: 'story', targetId: story.id },
       author: story.credits.find(({ isOwner }) => isOwner),
@@ -76,7 +76,7 @@ export function StoryPage({ story, query }: LoadedStoryProps): ReactElement {
         lat={story.location.lat}
         onOpenPhoto={openPhoto}
         onOpenMenu={
-          item.author.id === userId ? undefined : () => menu.open(getVisitMenuContent(item))
+          item.author.id === userId ? undefined : () => menu.openMenu(getVisitMenuContent(item))
         }
       />
     );

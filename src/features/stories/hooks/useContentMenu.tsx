@@ -15,7 +15,7 @@ import { useSignInPrompt } from './useSignInPrompt';
 const strings = storyStrings.moderation;
 
 export interface ContentMenu {
-  open: (content: MenuContent) => void;
+  openMenu: (content: MenuContent) => void;
   sheets: ReactElement | null;
 }
 
@@ -26,13 +26,13 @@ export function useContentMenu(): ContentMenu {
   const [content, setContent] = useState<MenuContent | null>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'block' | null>(null);
 
-  function open(newContent: MenuContent): void {
+  function openMenu(newContent: MenuContent): void {
     setContent(newContent);
     setOpenSheet('menu');
   }
 
   if (content === null) {
-    return { open, sheets: null };
+    return { openMenu, sheets: null };
   }
 
   // A sheet may report its closing after the next one has opened.
@@ -66,5 +66,5 @@ export function useContentMenu(): ContentMenu {
       {signInPrompt.sheet}
     </>
   );
-  return { open, sheets };
+  return { openMenu, sheets };
 }

@@ -98,7 +98,7 @@ function FeedList({ query, items }: Feed): ReactElement {
         onPress: () => router.push(`/person/${author.id}`),
       },
     ];
-    menu.open({ ...getVisitMenuContent(item), title: story.name, actions });
+    menu.openMenu({ ...getVisitMenuContent(item), title: story.name, actions });
   }
 
   return (

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { UserAvatar } from '@/features/session';
 import type { ApiSchemas } from '@/lib/api';
 import { useDiary } from '@/lib/diary/hooks';
-import { IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
+import { DisplayTitle, IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 import { spacing } from '@/shared/constants/theme';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
@@ -53,7 +53,7 @@ export function PersonScreen(): ReactElement {
       icon={Ellipsis}
       label={strings.menu(getPersonName(person))}
       onPress={() =>
-        menu.open({
+        menu.openMenu({
           title: getPersonName(person),
           target: { targetType: 'person', targetId: person.id },
           author: person,
@@ -96,9 +96,9 @@ function PersonHeading({ page, isSelf }: { page: PersonPage; isSelf: boolean }):
   return (
     <View style={styles.heading}>
       <UserAvatar name={getPersonName(person)} avatarUrl={person.avatarUrl} size={80} />
-      <Text role="heading" variant="display" align="center" style={styles.name}>
+      <DisplayTitle align="center" style={styles.name}>
         {getPersonName(person)}
-      </Text>
+      </DisplayTitle>
       <Text variant="caption" color="textSecondary">
         {strings.storyCount(stories.length, nextCursor !== null)}
       </Text>

@@ -58,7 +58,7 @@ function StoryPhotoViewer({ story, query }: LoadedStoryProps): ReactElement {
         entry={toDisplayVisit(visit)}
         onIndexChange={showPhoto}
         onOpenMenu={
-          visit.author.id === userId ? undefined : () => menu.open(getVisitMenuContent(visit))
+          visit.author.id === userId ? undefined : () => menu.openMenu(getVisitMenuContent(visit))
         }
         onClose={goBack}
       />

@@ -8,7 +8,7 @@ import { PhotoImage } from '@/features/photos';
 import type { VisitCover } from '@/features/visits';
 import { Icon, Text, Touchable } from '@/shared/components';
 import { timelapseStrings as strings } from '@/shared/constants/strings/timelapse';
-import { MAX_OVERLAY_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
@@ -61,7 +61,7 @@ export function VisitSelector({
         </View>
         <Text
           variant="small"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color={isChosen ? 'text' : 'textSecondary'}
         >
           {formatLocalDate(visit.takenAtLocal, 'monthYearShort')}

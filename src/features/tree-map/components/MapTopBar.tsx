@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
-import { MAX_OVERLAY_FONT_SCALE, radii, shadows, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export function MapTopBar(): ReactElement {
@@ -18,12 +18,7 @@ export function MapTopBar(): ReactElement {
         style={[styles.search, { backgroundColor: colors.surface }]}
       >
         <Icon icon={Search} color="textSecondary" size={18} />
-        <Text
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
           {treeMapStrings.search}
         </Text>
       </Touchable>
@@ -47,8 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.xs },
 });

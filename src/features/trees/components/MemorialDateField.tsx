@@ -5,9 +5,10 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LocalTimePicker } from '@/features/visits';
-import { IconButton, TextField } from '@/shared/components';
+import { Button, IconButton, TextField } from '@/shared/components';
 import { treeFormStrings } from '@/shared/constants/strings/treeForm';
 import { sizes, spacing, typography } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { TreeFieldProps } from '../hooks/useTreeForm';
 import { memorialDateSchema } from '../schema';
@@ -31,10 +32,22 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
   } = useController({ control: form.control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const labelHeight = typography.captionStrong.lineHeight * useWindowDimensions().fontScale;
+  const hasLargeText = useHasLargeText();
   const isFullDate = getMonthDay(value) !== null;
+  const yearOnlyAction = {
+    icon: X,
+    label: strings.useYearOnly(label),
+    onPress: () => onChange(value.slice(0, YEAR_LENGTH)),
+  };
+  const pickDateAction = {
+    icon: Calendar,
+    label: strings.pickFullDate(label),
+    onPress: () => setIsPickerOpen(true),
+  };
+  const actions = isFullDate ? [yearOnlyAction, pickDateAction] : [pickDateAction];
 
   return (
-    <View>
+    <View style={styles.field}>
       <TextField
         ref={ref}
         label={label}
@@ -45,22 +58,20 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
         readOnly={isFullDate}
         onChangeText={onChange}
         onBlur={onBlur}
-        style={styles.input}
+        multiline={isFullDate && hasLargeText}
+        style={!hasLargeText && styles.inputWithButtons}
       />
-      <View style={[styles.buttons, { top: labelHeight + BUTTON_OFFSET }]}>
-        {isFullDate && (
-          <IconButton
-            icon={X}
-            label={strings.useYearOnly(label)}
-            onPress={() => onChange(value.slice(0, YEAR_LENGTH))}
-          />
-        )}
-        <IconButton
-          icon={Calendar}
-          label={strings.pickFullDate(label)}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </View>
+      {hasLargeText ? (
+        actions.map((action) => (
+          <Button key={action.label} variant="secondary" isCompact {...action} />
+        ))
+      ) : (
+        <View style={[styles.buttons, { top: labelHeight + BUTTON_OFFSET }]}>
+          {actions.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
+        </View>
+      )}
       {isPickerOpen && (
         <LocalTimePicker
           mode="date"
@@ -75,6 +86,7 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
 }
 
 const styles = StyleSheet.create({
-  input: { paddingRight: 2 * sizes.touchTarget },
+  field: { gap: spacing.sm },
+  inputWithButtons: { paddingRight: 2 * sizes.touchTarget },
   buttons: { position: 'absolute', right: spacing.xs, flexDirection: 'row' },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tree } from '@/lib/db';
-import { Icon, Text } from '@/shared/components';
+import { DisplayTitle, Icon, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { spacing } from '@/shared/constants/theme';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
@@ -23,6 +23,7 @@ export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   const { name, species, placeName, privacy } = tree;
   const hasLargeText = useHasLargeText();
   const isLongName = name.length > MAX_DISPLAY_NAME_LENGTH;
+  const nameStyle = !hasLargeText && styles.name;
   const place =
     placeName !== null && placeName === getDefaultPlaceName(tree)
       ? strings.near(placeName)
@@ -31,13 +32,13 @@ export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={!hasLargeText && styles.titleRow}>
-        <Text
-          role="heading"
-          variant={isLongName ? 'title' : 'display'}
-          style={!hasLargeText && styles.name}
-        >
-          {name}
-        </Text>
+        {isLongName ? (
+          <Text role="heading" variant="title" style={nameStyle}>
+            {name}
+          </Text>
+        ) : (
+          <DisplayTitle style={nameStyle}>{name}</DisplayTitle>
+        )}
         <View style={[styles.privacy, !isLongName && !hasLargeText && styles.privacyBesideDisplay]}>
           <Icon icon={privacy === 'private' ? Lock : Globe} color="textSecondary" size={14} />
           <Text variant="caption" color="textSecondary">

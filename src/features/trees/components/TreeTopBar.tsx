@@ -16,7 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton, Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { treeStrings } from '@/shared/constants/strings/trees';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useTheme } from '@/shared/hooks/useTheme';
 
@@ -83,7 +83,7 @@ export function TreeTopBar({
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>
           <Text
             variant="bodyStrong"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             align="center"
             numberOfLines={1}
           >

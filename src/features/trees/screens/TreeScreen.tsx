@@ -1,24 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { listTimelineVisits } from '@/features/visits';
 import { useDiaryQuery } from '@/lib/diary/hooks';
 import { useDiaryPages } from '@/lib/diary/useDiaryPages';
-import { QueryBoundary, Screen, ScreenHeader, Skeleton } from '@/shared/components';
-import { radii, spacing } from '@/shared/constants/theme';
-import { useTheme } from '@/shared/hooks/useTheme';
+import { QueryBoundary, Screen, ScreenHeader } from '@/shared/components';
 
 import { MissingTreeView } from '../components/MissingTreeView';
-import { useHeroHeight } from '../components/TreeHero';
 import { TreePage } from '../components/TreePage';
+import { TreePageSkeleton } from '../components/TreePageSkeleton';
 import type { TreePageSlots } from '../components/treePageSlots';
 import { getTreeOverview } from '../services/treeOverview';
 
 export function TreeScreen(slots: TreePageSlots): ReactElement {
   const { treeId, visitId } = useLocalSearchParams<{ treeId: string; visitId?: string }>();
-  const { colors } = useTheme();
-  const heroHeight = useHeroHeight();
   const overview = useDiaryQuery(['treeOverview', treeId], (diary) =>
     getTreeOverview(diary, treeId),
   );
@@ -40,26 +35,5 @@ export function TreeScreen(slots: TreePageSlots): ReactElement {
     );
   }
 
-  return (
-    <View aria-busy style={[styles.page, { backgroundColor: colors.background }]}>
-      <Skeleton style={[styles.hero, { height: heroHeight }]} />
-      <View style={[styles.paper, { backgroundColor: colors.background }]}>
-        <Skeleton style={styles.name} />
-        <Skeleton style={styles.species} />
-      </View>
-    </View>
-  );
+  return <TreePageSkeleton />;
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  hero: { borderRadius: 0 },
-  paper: {
-    gap: spacing.sm,
-    marginTop: -radii.sheet,
-    padding: spacing.screen,
-    borderRadius: radii.sheet,
-  },
-  name: { width: '55%', height: 34 },
-  species: { width: '40%', height: 18 },
-});
