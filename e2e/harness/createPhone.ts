@@ -6,7 +6,7 @@ import { DEVICE_STORAGE_KEY, FRAMELESS_COOKIE } from '../../dev/constants';
 import { createPermissions, type DeviceState } from '../../dev/device/deviceState';
 import type { SampleTree } from '../../dev/samples/sampleTree';
 import { type DevicePatch, Phone } from './Phone';
-import { FONT_SCALE, PREVIEW_URL, SCREEN_WIDTH } from './settings';
+import { FONT_SCALE, PREVIEW_URL, SCREEN_HEIGHT, SCREEN_WIDTH } from './settings';
 
 export interface PhoneOptions {
   /** The route to start on. */
@@ -47,7 +47,7 @@ function buildLocalStorage(options: PhoneOptions): { name: string; value: string
 /** Each phone is a browser context of its own, so phones share nothing but the server. */
 export async function createPhone(browser: Browser, options: PhoneOptions): Promise<Phone> {
   const context = await browser.newContext({
-    viewport: { width: SCREEN_WIDTH, height: 844 },
+    viewport: { width: SCREEN_WIDTH, height: SCREEN_HEIGHT },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -46,6 +46,12 @@ test('account', async ({ openPhone }) => {
   await (await chooser).setFiles('test/fixtures/import-cases/no-offset.jpg');
   await page.getByText('Remove photo').waitFor();
   await captureAt('Everything is backed up', 'account');
+  await clickButton('Change name');
+  await captureScreen(page, 'rename');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+  await clickButton('Remove from this phone');
+  await captureScreen(page, 'remove-from-phone');
+  await clickButton('Cancel');
   await clickButton('Delete account');
   await captureAt('Keep my diary on this phone', 'delete-account');
 

@@ -45,7 +45,9 @@ export function Banner({
         style,
       ]}
     >
-      <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={content} size={18} />
+      {!hasLargeText && (
+        <Icon icon={icon ?? (isError ? CircleAlert : Info)} color={content} size={18} />
+      )}
       <Text
         role={isError ? 'alert' : undefined}
         accessibilityLiveRegion="polite"

@@ -49,7 +49,7 @@ export function Chip({
     >
       <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
         {icon && <Icon icon={icon} color={content} size={15} />}
-        <Text variant="captionStrong" color={content} numberOfLines={1} style={styles.label}>
+        <Text variant="captionStrong" color={content} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} color={content} size={15} />}
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '../constants/strings/common';
+import { spacing } from '../constants/theme';
 import { getErrorMessage } from '../utils/errors';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -42,14 +44,20 @@ export function ConfirmSheet({
       <Text color="textSecondary">{message}</Text>
       {children}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
-        isDisabled={isConfirmDisabled}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          isDisabled={isConfirmDisabled}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
+});

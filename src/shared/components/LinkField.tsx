@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { commonStrings } from '../constants/strings/common';
 import { radii, sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ export interface LinkFieldProps {
 /** Shows a link. A tap copies it. */
 export function LinkField({ url }: LinkFieldProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   function copyLink(): void {
     setStringAsync(url).then(() => showToast(commonStrings.linkCopied), showErrorToast);
@@ -29,9 +31,11 @@ export function LinkField({ url }: LinkFieldProps): ReactElement {
       onPress={copyLink}
       style={[styles.field, { backgroundColor: colors.surfaceMuted }]}
     >
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.url}>
-        {url.replace(/^https?:\/\//, '')}
-      </Text>
+      {!hasLargeText && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.url}>
+          {url.replace(/^https?:\/\//, '')}
+        </Text>
+      )}
       <Icon icon={Copy} size={16} />
       <Text variant="captionStrong">{commonStrings.copyLink}</Text>
     </Touchable>
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.control,

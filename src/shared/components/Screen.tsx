@@ -4,15 +4,19 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 
 export interface ScreenProps {
   /** Pinned below the status bar. */
   header?: ReactNode;
-  /** Pinned above the home bar, or above the keyboard while that is open. */
+  /** Pinned above the home bar or the keyboard. With large text, it scrolls with the content. */
   footer?: ReactNode;
-  /** `scroll` adds margins and keeps the focused field visible. `fixed` leaves both to the content. */
-  layout?: 'scroll' | 'fixed';
+  /**
+   * `scroll` adds margins and keeps the focused field visible. `fixed` leaves both to the content.
+   * `stage` is `fixed`, but scrolls with large text, which leaves its photo too little height.
+   */
+  layout?: 'scroll' | 'fixed' | 'stage';
   /** The tab bar already clears the home bar. */
   isTab?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -29,30 +33,33 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
-  const contentInset = footer ? 0 : bottomInset;
+  const isScrolling = layout === 'scroll' || (layout === 'stage' && hasLargeText);
+  const hasInlineFooter = Boolean(footer) && isScrolling && hasLargeText;
+  const hasPinnedFooter = Boolean(footer) && !hasInlineFooter;
+  const contentInset = hasPinnedFooter ? 0 : bottomInset;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header}
-      {layout === 'scroll' ? (
+      {isScrolling ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
-          contentContainerStyle={[
-            styles.scrollContent,
-            { paddingBottom: contentInset + spacing.xl },
-            contentStyle,
-          ]}
+          contentContainerStyle={[styles.grow, { paddingBottom: contentInset }]}
         >
-          {children}
+          <View style={[styles.grow, layout === 'scroll' && styles.margins, contentStyle]}>
+            {children}
+          </View>
+          {hasInlineFooter && <View style={styles.footer}>{footer}</View>}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
       )}
-      {footer ? (
+      {hasPinnedFooter && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
           style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}
@@ -64,13 +71,14 @@ export function Screen({
             {footer}
           </View>
         </KeyboardStickyView>
-      ) : null}
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.screen },
+  grow: { flexGrow: 1 },
+  margins: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

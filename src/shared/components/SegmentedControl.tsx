@@ -28,7 +28,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[styles.track, hasLargeText && styles.wrapping, { backgroundColor: colors.surface }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -58,6 +58,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.control },
+  wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   equalWidth: { flexBasis: 0 },
   segment: {

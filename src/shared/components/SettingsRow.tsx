@@ -16,6 +16,8 @@ export interface SettingsRowProps {
   value?: string;
   /** Replaces the chevron of a row that has `onPress`. `null` removes it. */
   trailing?: ReactNode;
+  /** A switch or a button at the end of the row. With large text it moves below the label. */
+  control?: ReactNode;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -28,6 +30,7 @@ export function SettingsRow({
   value,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />,
+  control,
   isDestructive = false,
   isDisabled = false,
 }: SettingsRowProps): ReactElement {
@@ -44,12 +47,16 @@ export function SettingsRow({
             {description}
           </Text>
         )}
+        {hasLargeText && control !== undefined && (
+          <View style={styles.controlBelow}>{control}</View>
+        )}
       </View>
       {value !== undefined && !hasLargeText && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
       )}
+      {!hasLargeText && control}
       {trailing}
     </>
   );
@@ -73,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, minWidth: '35%' },
+  controlBelow: { alignItems: 'flex-start', paddingTop: spacing.sm },
   value: { flexShrink: 1, maxWidth: '45%' },
 });

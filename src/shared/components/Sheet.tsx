@@ -15,7 +15,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../constants/theme';
+import { radii, shadows, spacing } from '../constants/theme';
 import { useIsOpenOnScreen } from '../hooks/useIsOpenOnScreen';
 import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { ThemeContext, useTheme } from '../hooks/useTheme';
@@ -141,6 +141,10 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.floating,
+  },
   content: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { Text } from './Text';
 
@@ -27,31 +28,44 @@ export function Slider({
   onChange,
 }: SliderProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const slider = (
+    <NativeSlider
+      // The native slider does not translate `aria-` props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueLabel }}
+      aria-valuenow={value}
+      aria-valuetext={valueLabel}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      tapToSeek
+      onValueChange={onChange}
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={colors.ring}
+      thumbTintColor={isDark ? colors.onPhoto : colors.primary}
+      style={[styles.slider, !hasLargeText && styles.fill]}
+    />
+  );
+
   return (
-    <View style={styles.row}>
-      <Text aria-hidden variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <NativeSlider
-        // The native slider does not translate `aria-` props.
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueLabel }}
-        aria-valuenow={value}
-        aria-valuetext={valueLabel}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.ring}
-        thumbTintColor={isDark ? colors.onPhoto : colors.primary}
-        style={styles.slider}
-      />
-      <Text aria-hidden variant="caption" align="right" style={styles.value}>
-        {valueLabel}
-      </Text>
+    <View>
+      <View style={styles.row}>
+        <Text
+          aria-hidden
+          variant="caption"
+          color="textSecondary"
+          style={hasLargeText ? styles.fill : styles.label}
+        >
+          {label}
+        </Text>
+        {!hasLargeText && slider}
+        <Text aria-hidden variant="caption" align="right" style={styles.value}>
+          {valueLabel}
+        </Text>
+      </View>
+      {hasLargeText && slider}
     </View>
   );
 }
@@ -59,6 +73,7 @@ export function Slider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { maxWidth: '35%' },
-  slider: { flex: 1, height: sizes.touchTarget },
+  fill: { flex: 1 },
+  slider: { height: sizes.touchTarget },
   value: { minWidth: 36, fontVariant: ['tabular-nums'] },
 });

@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
   return (
     <SettingsRow
       {...props}
-      trailing={
+      control={
         <Switch
           // `Switch` does not translate `aria-label` on a phone.
           accessibilityLabel={props.label}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { durationsMs, radii, shadows, sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { getErrorMessage } from '../utils/errors';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ export function hideToast(): void {
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -51,7 +53,7 @@ export function ToastHost(): ReactElement {
           entering={FadeInUp.duration(durationsMs.medium)}
           exiting={FadeOut.duration(durationsMs.short)}
           pointerEvents={toast.action ? 'auto' : 'none'}
-          style={[styles.toast, { backgroundColor: colors.text }]}
+          style={[styles.toast, hasLargeText && styles.stacked, { backgroundColor: colors.text }]}
         >
           <Text role="status" color="background" style={styles.message}>
             {toast.message}
@@ -87,11 +89,12 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     boxShadow: shadows.floating,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-end' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

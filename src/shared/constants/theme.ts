@@ -28,8 +28,9 @@ const lightColors = {
   mapPinFrame: '#FFFCF6',
   mapPosition: '#2F7BD9',
   mapPositionHalo: 'rgba(47, 123, 217, 0.16)',
-  /** These three lie over photos, so they are the same in every theme. */
+  /** These four lie over photos, so they are the same in every theme. */
   scrim: 'rgba(14, 18, 15, 0.68)',
+  scrimLight: 'rgba(14, 18, 15, 0.3)',
   onPhoto: '#FFFFFF',
   onPhotoInverse: '#22362B',
 };
@@ -116,7 +117,13 @@ export const illustrationColors = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 40 } as const;
 export const radii = { small: 10, control: 14, card: 20, sheet: 28, pill: 999 } as const;
-export const sizes = { touchTarget: 44, button: 52, icon: 20, iconStroke: 1.9 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  icon: 20,
+  iconStroke: 1.9,
+  minStageHeight: 220,
+} as const;
 export const opacities = { pressed: 0.65, disabled: 0.4 } as const;
 export const durationsMs = { short: 150, medium: 250 } as const;
 

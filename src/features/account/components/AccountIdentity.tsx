@@ -4,24 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { type Account, UserAvatar } from '@/features/session';
 import { Text } from '@/shared/components';
 import { sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 export interface AccountIdentityProps {
   account: Account;
 }
 
 export function AccountIdentity({ account }: AccountIdentityProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <UserAvatar
-        name={account.displayName}
-        avatarUrl={account.avatarUrl}
-        size={sizes.touchTarget}
-      />
+      {!hasLargeText && (
+        <UserAvatar
+          name={account.displayName}
+          avatarUrl={account.avatarUrl}
+          size={sizes.touchTarget}
+        />
+      )}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {account.displayName}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="bodyStrong">{account.displayName}</Text>
+        <Text variant="caption" color="textSecondary">
           {account.email}
         </Text>
       </View>

@@ -91,5 +91,5 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 26, letterSpacing: 8, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  code: { fontSize: 26, letterSpacing: 6, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

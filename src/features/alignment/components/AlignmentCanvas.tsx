@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PhotoImage } from '@/features/photos';
 import type { Photo } from '@/lib/db';
 import { alignmentStrings as strings } from '@/shared/constants/strings/alignment';
+import { sizes } from '@/shared/constants/theme';
 import { RADIANS_PER_DEGREE } from '@/shared/constants/units';
 import type { Size } from '@/shared/types/size';
 import { IDENTITY, type Similarity, transformPoint } from '@/shared/utils/similarity';
@@ -116,6 +117,12 @@ export function AlignmentCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  canvas: {
+    flex: 1,
+    minHeight: sizes.minStageHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   layer: { pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import type { VisitCover } from '@/features/visits';
 import { useDiaryMutation } from '@/lib/diary/hooks';
 import {
   Button,
+  ButtonRow,
   FormExitGuard,
   Screen,
   ScreenHeader,
@@ -72,25 +73,19 @@ export function AlignmentEditor({ target, ...props }: AlignmentEditorProps): Rea
 
   return (
     <Screen
-      layout="fixed"
+      layout="stage"
       header={<ScreenHeader title={strings.title} leading="close" fallbackHref={treeHref} />}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label={strings.reset}
             variant="secondary"
             isDisabled={!isDirty && !isManual}
             isLoading={reset.isPending}
             onPress={handleReset}
-            style={styles.reset}
           />
-          <Button
-            label={commonStrings.save}
-            isLoading={save.isPending}
-            onPress={handleSave}
-            style={styles.save}
-          />
-        </View>
+          <Button label={commonStrings.save} isLoading={save.isPending} onPress={handleSave} />
+        </ButtonRow>
       }
     >
       <AlignmentCanvas
@@ -101,7 +96,7 @@ export function AlignmentEditor({ target, ...props }: AlignmentEditorProps): Rea
         onGestureStart={() => setIsDirty(true)}
       />
       <View style={styles.controls}>
-        <Text variant="caption" color="textSecondary" align="center" numberOfLines={3}>
+        <Text variant="caption" color="textSecondary" align="center">
           {strings.hint(formatLocalDate(target.visit.takenAtLocal))}
         </Text>
         <Slider
@@ -130,7 +125,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  reset: { flex: 1 },
-  save: { flex: 2 },
 });

@@ -99,7 +99,7 @@ export function LiveCamera({
 }
 
 const styles = StyleSheet.create({
-  error: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
+  error: { position: 'absolute', left: spacing.screen, right: spacing.screen, bottom: spacing.sm },
   toolbar: {
     minHeight: sizes.touchTarget,
     marginTop: spacing.sm,

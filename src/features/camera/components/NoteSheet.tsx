@@ -4,7 +4,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { discardDraft, updateDraft } from '@/features/visits';
 import type { Draft } from '@/lib/db';
@@ -13,6 +12,7 @@ import {
   ActionSheet,
   Banner,
   Button,
+  ButtonRow,
   ConfirmSheet,
   FormTextField,
   Sheet,
@@ -20,7 +20,6 @@ import {
 } from '@/shared/components';
 import { AUTOSAVE_INTERVAL_MS, MAX_NOTE_LENGTH } from '@/shared/constants/limits';
 import { cameraStrings } from '@/shared/constants/strings/camera';
-import { spacing } from '@/shared/constants/theme';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 import { getErrorMessage } from '@/shared/utils/errors';
 import { formatInstant } from '@/shared/utils/formatDate';
@@ -91,15 +90,14 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
           multiline
         />
         {error !== null && <Banner tone="danger" message={getErrorMessage(error)} />}
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button label={strings.retake} variant="secondary" onPress={handleRetake} />
           <Button
             label={strings.save}
             isLoading={save.isPending || save.isSuccess}
             onPress={handleSubmit(({ note }) => save.mutate(note))}
-            style={styles.saveButton}
           />
-        </View>
+        </ButtonRow>
       </Sheet>
       <ActionSheet
         isOpen={question === 'leave'}
@@ -136,8 +134,3 @@ export function NoteSheet({ treeId, draft, isRecovered, onSaved }: NoteSheetProp
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  saveButton: { flex: 1 },
-});

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,8 +25,6 @@ export function PairComparison({
   const { then, now } = selection.pair;
   return (
     <>
-      {/* On iOS a swipe anywhere would go back instead of moving the divider. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <PhotoStage>
         {(bounds) => <PairWipe pair={selection.pair} layout={layout} bounds={bounds} />}
       </PhotoStage>
@@ -45,11 +42,12 @@ export function PairComparison({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  timeApart: { flex: 1 },
+  timeApart: { flexGrow: 1, flexShrink: 1 },
 });

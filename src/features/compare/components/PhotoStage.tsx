@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes } from '@/shared/constants/theme';
 import type { Size } from '@/shared/types/size';
 
 export interface PhotoStageProps {
@@ -26,7 +27,7 @@ export function PhotoStage({ children }: PhotoStageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, minHeight: sizes.minStageHeight },
   content: {
     position: 'absolute',
     width: '100%',

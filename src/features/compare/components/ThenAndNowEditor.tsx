@@ -69,7 +69,7 @@ export function ThenAndNowEditor({ tree, ...selection }: PairSelection): ReactEl
         />
       </View>
       <Screen
-        layout="fixed"
+        layout="stage"
         header={<ScreenHeader title={strings.thenAndNowTitle} />}
         contentStyle={styles.content}
         footer={
@@ -128,7 +128,13 @@ const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
   image: { position: 'absolute', alignSelf: 'flex-start', pointerEvents: 'none' },
   content: { gap: spacing.md },
-  section: { flex: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+  section: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
   status: { alignItems: 'center' },
   preview: { boxShadow: shadows.floating },
 });

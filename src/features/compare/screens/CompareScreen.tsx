@@ -40,7 +40,7 @@ function Comparison({ tree, ...selection }: PairSelection): ReactElement {
 
   return (
     <Screen
-      layout="fixed"
+      layout="stage"
       header={<ScreenHeader title={strings.title} trailing={adjustButton} />}
       footer={
         <Button

@@ -9,6 +9,7 @@ import { Card, showErrorToast, showToast, Text, Touchable } from '@/shared/compo
 import { DELETION_RETENTION_DAYS } from '@/shared/constants/limits';
 import { exportStrings } from '@/shared/constants/strings/export';
 import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
@@ -32,6 +33,7 @@ interface DeletedItemRowProps {
 export function DeletedItemRow({ item, now }: DeletedItemRowProps): ReactElement {
   const diary = useDiary();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const description = describeItem(item);
   const remainingDays = DELETION_RETENTION_DAYS - differenceInDays(now, item.deletedAt);
 
@@ -43,9 +45,9 @@ export function DeletedItemRow({ item, now }: DeletedItemRowProps): ReactElement
   }
 
   return (
-    <Card style={styles.row}>
+    <Card style={[styles.item, !hasLargeText && styles.row]}>
       <PhotoImage photo={item.photo} style={styles.thumbnail} />
-      <View style={styles.text}>
+      <View style={!hasLargeText && styles.text}>
         <Text variant="cardTitle" numberOfLines={2}>
           {item.treeName}
         </Text>
@@ -64,16 +66,17 @@ export function DeletedItemRow({ item, now }: DeletedItemRowProps): ReactElement
         onPress={() => restoreDeletedItem(diary, item).then(showRestoredToast, showErrorToast)}
         style={[styles.button, { backgroundColor: colors.surfaceMuted }]}
       >
-        <Text variant="captionStrong">{strings.restore}</Text>
+        <Text variant="captionStrong" align="center">
+          {strings.restore}
+        </Text>
       </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  row: { flexDirection: 'row', alignItems: 'center' },
+  item: {
     gap: spacing.md,
     padding: spacing.md,
     marginBottom: spacing.sm,

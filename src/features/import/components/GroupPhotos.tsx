@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, Screen, ScreenHeader, Text } from '@/shared/components';
+import { Button, ButtonRow, Chip, Screen, ScreenHeader, Text } from '@/shared/components';
 import { importStrings as strings } from '@/shared/constants/strings/import';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { getLocalDay } from '@/shared/utils/localTime';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
@@ -24,6 +25,7 @@ interface GroupPhotosProps {
 
 /** The photos of one group, to split some off, send them to another tree or leave them out. */
 export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [selection, setSelection] = useState<Selection>(new Map());
   const [isChoosingTree, setIsChoosingTree] = useState(false);
   const photos = group.photos.map((photo) => ({
@@ -46,27 +48,25 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
       layout="fixed"
       header={<ScreenHeader title={getGroupName(group)} onLeadingPress={onClose} />}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           {!group.isLeftOut && (
             <Button
               label={strings.review.leaveOut}
               variant="secondary"
               isDisabled={isEmpty}
               onPress={() => moveSelection({ kind: 'leftOut' })}
-              style={styles.fill}
             />
           )}
           <Button
             label={strings.groupPhotos.move}
             isDisabled={isEmpty}
             onPress={() => setIsChoosingTree(true)}
-            style={styles.fill}
           />
-        </View>
+        </ButtonRow>
       }
     >
-      <View style={styles.intro}>
-        <Text variant="caption" color="textSecondary" style={styles.fill}>
+      <View style={[styles.intro, hasLargeText && styles.stackedIntro]}>
+        <Text variant="caption" color="textSecondary" style={!hasLargeText && styles.fill}>
           {strings.groupPhotos.hint}
         </Text>
         <Chip
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  stackedIntro: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   fill: { flex: 1 },
 });

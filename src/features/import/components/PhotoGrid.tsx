@@ -136,11 +136,12 @@ const styles = StyleSheet.create({
   list: { paddingBottom: spacing.lg },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
-  month: { flex: 1 },
+  month: { flexGrow: 1, flexShrink: 1 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -50,8 +50,10 @@ export function PhotoRow({
               <View
                 style={[
                   styles.check,
-                  { borderColor: colors.onPhoto },
-                  isSelected && { backgroundColor: colors.primary },
+                  {
+                    borderColor: colors.onPhoto,
+                    backgroundColor: isSelected ? colors.primary : colors.scrimLight,
+                  },
                 ]}
               >
                 {isSelected && <Icon icon={Check} color="onPrimary" size={15} />}

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, FormTextField, Sheet } from '@/shared/components';
+import { Button, ButtonRow, FormTextField, Sheet } from '@/shared/components';
 import { MAX_NAME_LENGTH } from '@/shared/constants/limits';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { importStrings } from '@/shared/constants/strings/import';
-import { spacing } from '@/shared/constants/theme';
 import { createTextSchema } from '@/shared/utils/textSchema';
 
 import type { ImportGroup } from '../types';
@@ -66,26 +64,14 @@ export function RenameSheet({
         submitBehavior="submit"
         onSubmitEditing={() => submitName(onNext ?? onClose)}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label={commonStrings.done}
           variant={onNext ? 'secondary' : 'primary'}
           onPress={() => submitName(onClose)}
-          style={styles.button}
         />
-        {onNext && (
-          <Button
-            label={strings.nextTree}
-            onPress={() => submitName(onNext)}
-            style={styles.button}
-          />
-        )}
-      </View>
+        {onNext && <Button label={strings.nextTree} onPress={() => submitName(onNext)} />}
+      </ButtonRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

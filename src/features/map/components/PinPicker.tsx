@@ -8,6 +8,7 @@ import { useUnits } from '@/lib/preferences/hooks';
 import { Banner, Button, Screen, ScreenHeader, showErrorToast, Text } from '@/shared/components';
 import { mapStrings } from '@/shared/constants/strings/map';
 import { shadows, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { Coordinates } from '@/shared/types/geo';
 import { formatDistance } from '@/shared/utils/formatNumber';
@@ -66,6 +67,7 @@ export function PinPicker({
       : { lat: initialCoordinates.lat, lng: initialCoordinates.lng, zoom: SPOT_ZOOM },
   );
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const hasSpot = camera.zoom >= MIN_SPOT_ZOOM;
 
   const startAtDevice = useEffectEvent(() => {
@@ -101,7 +103,7 @@ export function PinPicker({
       footer={
         <>
           <View accessible aria-live="polite" style={styles.spot}>
-            <Text variant="title" numberOfLines={1}>
+            <Text variant="title" numberOfLines={hasLargeText ? 2 : 1}>
               {hasSpot ? describeSpot(camera) : strings.noSpot}
             </Text>
             <Text variant="caption" color="textSecondary">

@@ -6,6 +6,7 @@ import type { TreeSummary } from '@/features/trees';
 import { Card, LinkField, Text } from '@/shared/components';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { radii, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 const strings = membershipStrings.invite;
 
@@ -21,15 +22,17 @@ export function InviteCard({
   url,
   isLarge,
 }: InviteCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const isStacked = isLarge || hasLargeText;
   return (
     <Card style={styles.card}>
-      <View style={isLarge ? styles.column : styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <PhotoImage
           photo={cover}
-          variant={isLarge ? 'full' : 'thumbnail'}
-          style={isLarge ? styles.largePhoto : styles.photo}
+          variant={isStacked ? 'full' : 'thumbnail'}
+          style={isStacked ? styles.largePhoto : styles.photo}
         />
-        <View style={isLarge ? styles.largeLabels : styles.labels}>
+        <View style={isStacked ? styles.largeLabels : styles.labels}>
           <Text variant="cardTitle" numberOfLines={2}>
             {tree.name}
           </Text>

@@ -7,6 +7,7 @@ import { useDiary } from '@/lib/diary/hooks';
 import { Icon, SettingsGroup, Text, Touchable } from '@/shared/components';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { Member } from '../services/members';
 
@@ -19,9 +20,10 @@ interface MemberRowProps {
 
 function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const isUser = member.userId === useDiary().userId;
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      <UserAvatar name={member.name} avatarUrl={member.avatarUrl} size={40} />
+      {!hasLargeText && <UserAvatar name={member.name} avatarUrl={member.avatarUrl} size={40} />}
       <View style={styles.labels}>
         <Text variant="bodyStrong">{isUser ? strings.you(member.name) : member.name}</Text>
         <Text variant="caption" color="textSecondary">

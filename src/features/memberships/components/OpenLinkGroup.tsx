@@ -40,7 +40,7 @@ export function OpenLinkGroup({ invites, onCreate, isDisabled }: OpenLinkGroupPr
               icon={Link}
               label={strings.expires(formatInstant(invite.expiresAt, 'dayMonthLong'))}
               description={describeOrigin(invite)}
-              trailing={
+              control={
                 <Touchable
                   disabled={isDisabled}
                   accessibilityHint={describeOrigin(invite)}

@@ -8,6 +8,7 @@ import type { Tree } from '@/lib/db';
 import { useDiary } from '@/lib/diary/hooks';
 import { Icon, SettingsGroup, Text, Touchable } from '@/shared/components';
 import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 import { useMembers } from '../hooks/useMembers';
@@ -24,6 +25,7 @@ export interface TreeKeepersProps {
 /** The Tree Page's row of members. Absent while the tree has no keepers. */
 export function TreeKeepers({ tree }: TreeKeepersProps): ReactElement | null {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { userId } = useDiary();
   const { data: members = [] } = useMembers(tree.id);
   const ownMember = members.find((member) => member.userId === userId);
@@ -36,16 +38,16 @@ export function TreeKeepers({ tree }: TreeKeepersProps): ReactElement | null {
   return (
     <SettingsGroup>
       <Touchable onPress={() => router.push(`/tree/${tree.id}/invite`)} style={styles.row}>
-        <View style={styles.avatars}>
-          {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-            <View key={member.userId} style={[styles.avatar, { borderColor: colors.surface }]}>
-              <UserAvatar name={member.name} avatarUrl={member.avatarUrl} size={28} />
-            </View>
-          ))}
-        </View>
-        <Text numberOfLines={2} style={styles.label}>
-          {label}
-        </Text>
+        {!hasLargeText && (
+          <View style={styles.avatars}>
+            {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
+              <View key={member.userId} style={[styles.avatar, { borderColor: colors.surface }]}>
+                <UserAvatar name={member.name} avatarUrl={member.avatarUrl} size={28} />
+              </View>
+            ))}
+          </View>
+        )}
+        <Text style={styles.label}>{label}</Text>
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </Touchable>
       {ownMember?.role === 'keeper' && tree.privacy === 'public' && (

@@ -9,6 +9,7 @@ import { Badge, IconButton, Skeleton, Text, Touchable } from '@/shared/component
 import { storyStrings } from '@/shared/constants/strings/stories';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
 import type { FeedItem } from '../types';
@@ -25,6 +26,7 @@ export interface FeedCardProps {
 
 export function FeedCard({ item, onOpenMenu }: FeedCardProps): ReactElement {
   const { story, author, note, takenAtLocal, isDateEstimated } = item;
+  const hasLargeText = useHasLargeText();
   const byline = strings.byline(getPersonName(author), formatLocalDate(takenAtLocal));
   const openStory = (): void => router.push(`/s/${story.id}`);
 
@@ -36,7 +38,9 @@ export function FeedCard({ item, onOpenMenu }: FeedCardProps): ReactElement {
           onPress={openStory}
           style={styles.identity}
         >
-          <UserAvatar name={getPersonName(author)} avatarUrl={author.avatarUrl} size={36} />
+          {!hasLargeText && (
+            <UserAvatar name={getPersonName(author)} avatarUrl={author.avatarUrl} size={36} />
+          )}
           <View style={styles.text}>
             <Text variant="cardTitle" numberOfLines={2}>
               {story.name}
@@ -95,7 +99,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 10,
     left: 10,
+    right: 10,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
     pointerEvents: 'none',
   },

@@ -26,7 +26,7 @@ export function FollowButton({
   rowName,
   style,
 }: FollowButtonProps): ReactElement {
-  const { isActive, toggle } = useRelation(relation, isFollowedOnServer);
+  const { isActive, toggleRelation } = useRelation(relation, isFollowedOnServer);
   const signInPrompt = useSignInPrompt();
   const icon = isActive ? Check : Plus;
   const followLabel =
@@ -34,7 +34,7 @@ export function FollowButton({
       ? storyStrings.story.followTree
       : strings.follow;
   const label = isActive ? strings.following : followLabel;
-  const handlePress = (): void => signInPrompt.runSignedIn(toggle);
+  const handlePress = (): void => signInPrompt.runSignedIn(toggleRelation);
 
   return (
     <>

@@ -21,7 +21,10 @@ export interface LikeButtonProps {
 export function LikeButton({ story }: LikeButtonProps): ReactElement {
   const { colors } = useTheme();
   const signInPrompt = useSignInPrompt();
-  const { isActive, toggle } = useRelation({ kind: 'like', targetId: story.id }, story.isLiked);
+  const { isActive, toggleRelation } = useRelation(
+    { kind: 'like', targetId: story.id },
+    story.isLiked,
+  );
   const othersLikeCount = story.likeCount - Number(story.isLiked);
   const likeCount = othersLikeCount + Number(isActive);
 
@@ -29,7 +32,7 @@ export function LikeButton({ story }: LikeButtonProps): ReactElement {
     <>
       <Touchable
         aria-label={strings.likeLabel(isActive, likeCount)}
-        onPress={() => signInPrompt.runSignedIn(toggle)}
+        onPress={() => signInPrompt.runSignedIn(toggleRelation)}
         style={[styles.button, { backgroundColor: colors.surfaceMuted }]}
       >
         <View aria-hidden>

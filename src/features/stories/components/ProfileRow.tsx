@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/shared/components';
 import { sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 export const PROFILE_PICTURE_SIZE = 40;
 
@@ -22,10 +23,12 @@ export function ProfileRow({
   trailing,
   onPress,
 }: ProfileRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText ? styles.fullWidth : styles.fill];
   const content = (
     <>
-      {picture}
-      <View style={styles.text}>
+      {!hasLargeText && picture}
+      <View style={styles.fill}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
@@ -38,14 +41,14 @@ export function ProfileRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrapping]}>
       {onPress === undefined ? (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       ) : (
         <Touchable
           aria-label={[name, details].filter(Boolean).join(', ')}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
@@ -57,12 +60,13 @@ export function ProfileRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  wrapping: { flexWrap: 'wrap' },
+  fullWidth: { width: '100%' },
   content: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flex: 1 },
+  fill: { flex: 1 },
 });

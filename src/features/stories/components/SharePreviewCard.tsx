@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   card: { padding: 0, overflow: 'hidden' },
   pictures: { flexDirection: 'row', gap: 3 },
-  picture: { flex: 1, height: 132, borderRadius: 0 },
+  picture: { flex: 1, height: 148, borderRadius: 0 },
   text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -15,7 +15,7 @@ const QUERY_KEY = ['relations'];
 
 export interface RelationToggle {
   isActive: boolean;
-  toggle: () => void;
+  toggleRelation: () => void;
 }
 
 /** `isActiveOnServer` stands in until the local state has been read. */
@@ -35,7 +35,7 @@ export function useRelation(relation: Relation, isActiveOnServer: boolean): Rela
   }
 
   /** The button changes before the write, which may have to wait for a sync transaction. */
-  function toggle(): void {
+  function toggleRelation(): void {
     void selectionAsync();
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<string[]>(queryKey, (urls = []) =>
@@ -44,5 +44,5 @@ export function useRelation(relation: Relation, isActiveOnServer: boolean): Rela
     mutation.mutate({ ...relation, isActive: !isActive }, { onError: handleError });
   }
 
-  return { isActive, toggle };
+  return { isActive, toggleRelation };
 }

@@ -11,6 +11,7 @@ import { useSession } from '@/features/session';
 import { IconButton, LargeTitle, Screen, StateView } from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 
 import { FeedBanner } from '../components/FeedBanner';
@@ -29,7 +30,9 @@ const strings = storyStrings.feed;
 export function FeedScreen(): ReactElement {
   const isSignedIn = useSession().token !== null;
   const { query, items } = useFeed();
+  const hasLargeText = useHasLargeText();
   const hasItems = items !== undefined && items.length > 0;
+  const isHeaderInList = hasLargeText && hasItems;
 
   const header = (
     <View style={styles.header}>
@@ -52,7 +55,7 @@ export function FeedScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab layout="fixed" header={header}>
+    <Screen isTab layout="fixed" header={!isHeaderInList && header}>
       {!isSignedIn && !hasItems ? (
         <SignedOutView />
       ) : (
@@ -62,7 +65,7 @@ export function FeedScreen(): ReactElement {
         >
           {(loadedItems) =>
             hasItems ? (
-              <FeedList query={query} items={loadedItems} />
+              <FeedList query={query} items={loadedItems} header={isHeaderInList ? header : null} />
             ) : (
               <StateView
                 icon={Sprout}
@@ -78,7 +81,11 @@ export function FeedScreen(): ReactElement {
   );
 }
 
-function FeedList({ query, items }: Feed): ReactElement {
+interface FeedListProps extends Feed {
+  header: ReactElement | null;
+}
+
+function FeedList({ query, items, header }: FeedListProps): ReactElement {
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const menu = useContentMenu();
   const refreshControl = useRefreshControl(() => query.refetch());
@@ -108,6 +115,7 @@ function FeedList({ query, items }: Feed): ReactElement {
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FeedCard item={item} onOpenMenu={() => openMenu(item)} />}
+        ListHeaderComponent={header}
         ListFooterComponent={<PagingFooter query={query} endMessage={strings.end} />}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => loadNextPage(query)}

@@ -11,6 +11,7 @@ import { useDiary } from '@/lib/diary/hooks';
 import { DisplayTitle, IconButton, Screen, ScreenHeader, Text } from '@/shared/components';
 import { storyStrings } from '@/shared/constants/strings/stories';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 
 import { FollowButton } from '../components/FollowButton';
@@ -45,6 +46,7 @@ export function PersonScreen(): ReactElement {
     select: mergePages,
   });
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  const hasLargeText = useHasLargeText();
   const isSelf = userId === diary.userId;
   const person = isNotFoundError(query.error) ? undefined : query.data?.person;
 
@@ -74,7 +76,7 @@ export function PersonScreen(): ReactElement {
         {(page) => (
           <FlashList
             data={page.stories}
-            numColumns={2}
+            numColumns={hasLargeText ? 1 : 2}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <StoryTile story={item} />}
             ListHeaderComponent={<PersonHeading page={page} isSelf={isSelf} />}
@@ -99,7 +101,7 @@ function PersonHeading({ page, isSelf }: { page: PersonPage; isSelf: boolean }):
       <DisplayTitle align="center" style={styles.name}>
         {getPersonName(person)}
       </DisplayTitle>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" align="center">
         {strings.storyCount(stories.length, nextCursor !== null)}
       </Text>
       {!isSelf && (

@@ -34,7 +34,7 @@ function StoryComparison({ story, query }: LoadedStoryProps): ReactElement {
 
   return (
     <Screen
-      layout="fixed"
+      layout="stage"
       header={<ScreenHeader title={story.name} onLeadingPress={goBack} />}
       contentStyle={styles.content}
     >

@@ -6,22 +6,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
-import { MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '@/shared/constants/theme';
+import { radii, shadows, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export function MapTopBar(): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const openSearch = (): void => router.push('/search');
   return (
-    <View style={styles.bar}>
-      <Touchable
-        onPress={() => router.push('/search')}
-        style={[styles.search, { backgroundColor: colors.surface }]}
-      >
-        <Icon icon={Search} color="textSecondary" size={18} />
-        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
-          {treeMapStrings.search}
-        </Text>
-      </Touchable>
+    <View pointerEvents="box-none" style={styles.bar}>
+      {hasLargeText ? (
+        <IconButton
+          icon={Search}
+          label={treeMapStrings.search}
+          variant="paper"
+          isFloating
+          onPress={openSearch}
+        />
+      ) : (
+        <Touchable
+          onPress={openSearch}
+          style={[styles.search, { backgroundColor: colors.surface }]}
+        >
+          <Icon icon={Search} color="textSecondary" size={18} />
+          <Text color="textSecondary" style={styles.label}>
+            {treeMapStrings.search}
+          </Text>
+        </Touchable>
+      )}
       <IconButton
         icon={Settings}
         label={treeMapStrings.settings}
@@ -34,7 +47,7 @@ export function MapTopBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'center', gap: spacing.sm },
   search: {
     flex: 1,
     minHeight: sizes.touchTarget,

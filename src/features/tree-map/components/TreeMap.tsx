@@ -11,7 +11,7 @@ import { DraftBanner, getTreeSummary } from '@/features/trees';
 import { useDiaryQuery } from '@/lib/diary/hooks';
 import type { MapHandle } from '@/lib/platform';
 import { useDevicePosition } from '@/lib/platform/hooks';
-import { Button } from '@/shared/components';
+import { Button, LargeTextScrollView } from '@/shared/components';
 import { treeMapStrings } from '@/shared/constants/strings/treeMap';
 import { radii, shadows, spacing } from '@/shared/constants/theme';
 
@@ -74,8 +74,10 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
         style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
       >
         <MapTopBar />
-        {renderBanner(styles.floating)}
-        <DraftBanner style={styles.floating} />
+        <LargeTextScrollView contentContainerStyle={styles.banners}>
+          {renderBanner(styles.floating)}
+          <DraftBanner style={styles.floating} />
+        </LargeTextScrollView>
         <View pointerEvents="none" style={styles.fill} />
         <MapControls
           mapRef={mapRef}
@@ -90,9 +92,12 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
           style={[styles.addButton, styles.floating]}
         />
         {card && (
-          <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
-            {card}
-          </View>
+          <LargeTextScrollView style={styles.card}>
+            {' '}
+            <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
+              {card}
+            </View>
+          </LargeTextScrollView>
         )}
       </View>
       <TreeChoiceSheet {...choice} onClose={() => setChoice({ ...choice, isOpen: false })} />
@@ -103,6 +108,8 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { flex: 1, gap: spacing.md, padding: spacing.lg },
+  banners: { gap: spacing.md },
+  card: { borderRadius: radii.card, boxShadow: shadows.floating },
   floating: { boxShadow: shadows.floating },
   addButton: { alignSelf: 'flex-end', borderRadius: radii.pill },
 });

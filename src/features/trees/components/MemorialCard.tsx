@@ -5,6 +5,7 @@ import type { Memorial } from '@/lib/db';
 import { Card, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import { formatLifespan } from '../utils/memorialDates';
 
@@ -14,8 +15,9 @@ export interface MemorialCardProps {
 
 export function MemorialCard({ memorial }: MemorialCardProps): ReactElement {
   const lifespan = formatLifespan(memorial);
+  const hasLargeText = useHasLargeText();
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={[styles.card, !hasLargeText && styles.wideMargins]}>
       <Text variant="overline" color="textSecondary" align="center">
         {treeStrings.page.inMemoryOf}
       </Text>
@@ -37,6 +39,7 @@ export function MemorialCard({ memorial }: MemorialCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: spacing.xxl },
+  card: { gap: 2 },
+  wideMargins: { paddingHorizontal: spacing.xxl },
   dedication: { marginTop: 6, fontSize: 17, lineHeight: 23 },
 });

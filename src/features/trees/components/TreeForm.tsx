@@ -4,6 +4,7 @@ import { type FieldErrors, useController } from 'react-hook-form';
 import { Banner, Button, FormTextField, Screen, TextField } from '@/shared/components';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/shared/constants/limits';
 import { treeFormStrings as strings } from '@/shared/constants/strings/treeForm';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { getErrorMessage } from '@/shared/utils/errors';
 
 import type { TreeFieldProps } from '../hooks/useTreeForm';
@@ -33,6 +34,7 @@ export function TreeForm({
   children,
 }: TreeFormProps): ReactElement {
   const [isPinPickerOpen, setIsPinPickerOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const [isSpeciesFocused, setIsSpeciesFocused] = useState(false);
   const {
     field: { ref: speciesRef, value: species, onChange: setSpecies },
@@ -50,9 +52,11 @@ export function TreeForm({
     setIsPinPickerOpen(Object.keys(errors).every((name) => name === 'location'));
   }
 
+  // They lie above the keyboard, or below their field where the footer is not pinned.
+  const suggestions = <SpeciesSuggestions form={form} isFieldFocused={isSpeciesFocused} />;
   const footer = (
     <>
-      <SpeciesSuggestions form={form} isFieldFocused={isSpeciesFocused} />
+      {!hasLargeText && suggestions}
       {saveError && <Banner tone="danger" message={getErrorMessage(saveError)} />}
       <Button
         label={saveLabel}
@@ -88,6 +92,7 @@ export function TreeForm({
         onFocus={() => setIsSpeciesFocused(true)}
         onBlur={() => setIsSpeciesFocused(false)}
       />
+      {hasLargeText && suggestions}
       <FormTextField
         control={form.control}
         name="storyNote"

@@ -51,13 +51,15 @@ export function TreeListScreen({
     placeholderData: keepPreviousData,
   });
   const refreshControl = useRefreshControl(onRefresh);
-  const columnCount = useHasLargeText() ? 1 : 2;
+  const hasLargeText = useHasLargeText();
+  const columnCount = hasLargeText ? 1 : 2;
   const isEmpty = pages.data?.length === 0;
+  const isHeaderInList = hasLargeText && pages.data !== undefined && !isEmpty;
   const subtitle = counts ? strings.subtitle(counts.treeCount, counts.dueCount) : '\u00a0';
   const openAddTree = (): void => router.push('/add');
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, isHeaderInList && styles.headerInList]}>
       <LargeTitle
         title={strings.title}
         subtitle={isEmpty ? undefined : subtitle}
@@ -87,7 +89,7 @@ export function TreeListScreen({
   );
 
   return (
-    <Screen isTab layout="fixed" header={header}>
+    <Screen isTab layout="fixed" header={!isHeaderInList && header}>
       <QueryBoundary query={pages} skeleton={skeleton}>
         {(summaries) =>
           isEmpty ? (
@@ -112,6 +114,7 @@ export function TreeListScreen({
                   isFullWidth={columnCount === 1}
                 />
               )}
+              ListHeaderComponent={isHeaderInList ? header : null}
               maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={pages.loadNextPage}
               onEndReachedThreshold={2}
@@ -127,6 +130,7 @@ export function TreeListScreen({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  headerInList: { paddingHorizontal: TREE_CARD_GAP / 2 },
   grid: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen - TREE_CARD_GAP / 2 },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonCell: { width: '50%' },

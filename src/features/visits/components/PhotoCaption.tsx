@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Badge, Text } from '@/shared/components';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
 import type { DisplayVisit } from '../types';
@@ -18,10 +19,11 @@ export interface PhotoCaptionProps {
 
 export function PhotoCaption({ entry }: PhotoCaptionProps): ReactElement {
   const { takenAtLocal, isDateEstimated, note } = entry.visit;
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.caption}>
-      <View style={styles.row}>
-        <Text variant="title" style={styles.date}>
+      <View style={!hasLargeText && styles.row}>
+        <Text variant="title" style={!hasLargeText && styles.date}>
           {formatLocalDate(takenAtLocal, 'long')}
         </Text>
         <VisitAuthor entry={entry} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, IconButton, Text } from '@/shared/components';
 import { visitStrings } from '@/shared/constants/strings/visits';
 import { radii, seasonColors, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 import { getSeason } from '@/shared/utils/seasons';
@@ -37,6 +38,7 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const { colors } = useTheme();
   const { takenAtLocal, isDateEstimated, note } = entry.visit;
+  const hasLargeText = useHasLargeText();
   const year = takenAtLocal.slice(0, 4);
   const season = getSeason(Number(takenAtLocal.slice(5, 7)), lat);
 
@@ -52,8 +54,9 @@ export function TimelineRow({
         <View style={styles.date}>
           <Text variant="bodyStrong">{formatLocalDate(takenAtLocal, 'dayMonthLong')}</Text>
           {isDateEstimated && <Badge label={visitStrings.estimated} />}
+          {hasLargeText && <VisitAuthor entry={entry} />}
         </View>
-        <VisitAuthor entry={entry} />
+        {!hasLargeText && <VisitAuthor entry={entry} />}
         {onOpenMenu && (
           <IconButton
             icon={Ellipsis}

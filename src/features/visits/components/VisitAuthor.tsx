@@ -6,6 +6,7 @@ import { useDiary } from '@/lib/diary/hooks';
 import { Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { visitStrings } from '@/shared/constants/strings/visits';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { DisplayVisit } from '../types';
 
@@ -15,12 +16,13 @@ export interface VisitAuthorProps {
 
 export function VisitAuthor({ entry: { visit, author } }: VisitAuthorProps): ReactElement {
   const { userId } = useDiary();
+  const hasLargeText = useHasLargeText();
   const name =
     visit.authorId === userId
       ? commonStrings.you
       : (author?.displayName ?? visitStrings.unknownAuthor);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { maxWidth: hasLargeText ? '100%' : '45%' }]}>
       <UserAvatar
         name={author?.displayName ?? name}
         avatarUrl={author?.avatarUrl ?? null}
@@ -34,6 +36,6 @@ export function VisitAuthor({ entry: { visit, author } }: VisitAuthorProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
 });

@@ -52,7 +52,7 @@ export function MonthStrip({
             fill={fill}
           />
         </Svg>
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Text variant="small" color="textSecondary">
           {formatMonth(month, 'monthNarrow')}
         </Text>
       </View>

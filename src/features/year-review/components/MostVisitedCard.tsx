@@ -7,6 +7,7 @@ import { PhotoImage } from '@/features/photos';
 import { Card, Icon, Text, Touchable } from '@/shared/components';
 import { yearReviewStrings as strings } from '@/shared/constants/strings/yearReview';
 import { radii, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { YearReview } from '../services/yearReview';
 
@@ -16,13 +17,16 @@ export interface MostVisitedCardProps {
 
 export function MostVisitedCard({ tree }: MostVisitedCardProps): ReactElement {
   const visitCount = strings.visitCount(tree.visitCount);
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable onPress={() => router.push(`/tree/${tree.id}`)}>
       <Card style={styles.card}>
-        <PhotoImage
-          photo={{ thumbnailPath: tree.thumbnailPath, localPath: null }}
-          style={styles.photo}
-        />
+        {!hasLargeText && (
+          <PhotoImage
+            photo={{ thumbnailPath: tree.thumbnailPath, localPath: null }}
+            style={styles.photo}
+          />
+        )}
         <View style={styles.text}>
           <Text variant="overline" color="textSecondary">
             {strings.mostVisited}

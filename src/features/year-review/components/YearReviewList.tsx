@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDiaryPages } from '@/lib/diary/useDiaryPages';
@@ -21,9 +21,10 @@ const SKELETON_HEIGHTS = [80, 141, 108];
 
 export interface YearReviewListProps {
   review: YearReview;
+  header: ReactNode;
 }
 
-export function YearReviewList({ review }: YearReviewListProps): ReactElement {
+export function YearReviewList({ review, header }: YearReviewListProps): ReactElement {
   const columnCount = useHasLargeText() ? 2 : 3;
   const pages = useDiaryPages(['yearTrees', review.year], (diary, range) =>
     listYearTrees(diary, review.year, range),
@@ -31,6 +32,7 @@ export function YearReviewList({ review }: YearReviewListProps): ReactElement {
 
   const summary = (
     <View style={styles.summary}>
+      {header}
       <Collage photos={review.collagePhotos} />
       <YearFigures review={review} />
       <MonthStrip review={review} />

@@ -18,6 +18,7 @@ import {
 } from '@/shared/components';
 import { yearReviewStrings as strings } from '@/shared/constants/strings/yearReview';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import { ShareYearSheet } from '../components/ShareYearSheet';
 import { YearReviewList, YearReviewSkeleton } from '../components/YearReviewList';
@@ -35,6 +36,8 @@ export function YearReviewScreen(): ReactElement {
   const reviewQuery = useDiaryQuery(['yearReview', year], (diary) => getYearReview(diary, year), {
     enabled: !areYearsPending,
   });
+  const hasLargeText = useHasLargeText();
+  const isHeaderInList = hasLargeText && Boolean(reviewQuery.data);
   const closeSheet = (): void => setOpenSheet(null);
 
   const controls = (
@@ -60,7 +63,7 @@ export function YearReviewScreen(): ReactElement {
     <LargeTitle
       title={areYearsPending ? '' : strings.title(year)}
       trailing={!areYearsPending && controls}
-      style={styles.header}
+      style={!isHeaderInList && styles.header}
     />
   );
 
@@ -79,9 +82,15 @@ export function YearReviewScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab layout="fixed" header={header}>
+    <Screen isTab layout="fixed" header={!isHeaderInList && header}>
       <QueryBoundary query={reviewQuery} skeleton={<YearReviewSkeleton />}>
-        {(review) => (review === null ? emptyState : <YearReviewList key={year} review={review} />)}
+        {(review) =>
+          review === null ? (
+            emptyState
+          ) : (
+            <YearReviewList key={year} review={review} header={isHeaderInList && header} />
+          )
+        }
       </QueryBoundary>
       <OptionSheet
         isOpen={openSheet === 'year'}
