@@ -12,6 +12,7 @@ test('search', async ({ openPhone }) => {
   await page.getByRole('searchbox').fill('');
   await page.getByRole('checkbox', { name: '2025' }).click();
   await page.getByRole('checkbox', { name: 'April' }).click();
+  await expect(page.getByRole('heading', { name: /^Trees/ })).toBeVisible();
   await captureScreen(page, 'period');
 
   await page.getByRole('searchbox').fill('baobab');
