@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
   },
   label: { flexShrink: 1, fontWeight: '600' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, radii, sizes, spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -54,7 +56,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isLoading && icon && <Icon icon={icon} color={content} />}
+      {!isLoading && !hasLargeText && icon && <Icon icon={icon} color={content} />}
       <Text variant="bodyStrong" color={content} align="center" style={styles.label}>
         {label}
       </Text>

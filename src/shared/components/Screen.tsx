@@ -1,6 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
@@ -12,6 +22,8 @@ export interface ScreenProps {
   header?: ReactNode;
   /** Pinned above the home bar or the keyboard. With large text, it scrolls with the content. */
   footer?: ReactNode;
+  /** Scrolls a footer that is not pinned into view, so that the user sees its error. */
+  hasFooterError?: boolean;
   /**
    * `scroll` adds margins and keeps the focused field visible. `fixed` leaves both to the content.
    * `stage` is `fixed`, but scrolls with large text, which leaves its photo too little height.
@@ -26,6 +38,7 @@ export interface ScreenProps {
 export function Screen({
   header,
   footer,
+  hasFooterError = false,
   layout = 'scroll',
   isTab = false,
   contentStyle,
@@ -34,6 +47,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const isScrolling = layout === 'scroll' || (layout === 'stage' && hasLargeText);
@@ -41,11 +55,18 @@ export function Screen({
   const hasPinnedFooter = Boolean(footer) && !hasInlineFooter;
   const contentInset = hasPinnedFooter ? 0 : bottomInset;
 
+  function revealFooterError({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasFooterError) {
+      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    }
+  }
+
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header}
       {isScrolling ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
@@ -54,7 +75,11 @@ export function Screen({
           <View style={[styles.grow, layout === 'scroll' && styles.margins, contentStyle]}>
             {children}
           </View>
-          {hasInlineFooter && <View style={styles.footer}>{footer}</View>}
+          {hasInlineFooter && (
+            <View style={styles.footer} onLayout={revealFooterError}>
+              {footer}
+            </View>
+          )}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>{children}</View>

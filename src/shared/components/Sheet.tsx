@@ -15,7 +15,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, spacing } from '../constants/theme';
+import { radii, shadows, sizes, spacing } from '../constants/theme';
 import { useIsOpenOnScreen } from '../hooks/useIsOpenOnScreen';
 import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { ThemeContext, useTheme } from '../hooks/useTheme';
@@ -105,7 +105,7 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top + sizes.touchTarget}
       enablePanDownToClose={canSwipeToClose}
       enableContentPanningGesture={canSwipeToClose}
       onDismiss={handleDismiss}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Button, type ButtonProps } from './Button';
 import { RingsMark } from './RingsMark';
 import { Text } from './Text';
@@ -25,9 +26,10 @@ export function StateView({
   action,
   secondaryAction,
 }: StateViewProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <RingsMark icon={icon} />
+      {!hasLargeText && <RingsMark icon={icon} />}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, DisplayTitle, RingsMark, Screen, ScreenHeader, Text } from '@/shared/components';
 import { spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { getErrorMessage } from '@/shared/utils/errors';
 
 const MARK_SIZE = 120;
@@ -21,14 +22,17 @@ export interface SignInStepProps {
 
 export function SignInStep(props: SignInStepProps): ReactElement {
   const { icon, title, message, error, onBack, footer, children } = props;
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       header={<ScreenHeader leading={onBack ? 'back' : 'close'} onLeadingPress={onBack} />}
       footer={footer}
     >
-      <View style={styles.mark}>
-        <RingsMark size={MARK_SIZE} icon={icon} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.mark}>
+          <RingsMark size={MARK_SIZE} icon={icon} />
+        </View>
+      )}
       <View style={styles.texts}>
         <DisplayTitle>{title}</DisplayTitle>
         <Text color="textSecondary">{message}</Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/shared/components';
 import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 
 export interface HintPillProps {
@@ -14,18 +15,23 @@ export interface HintPillProps {
 
 export function HintPill({ icon, label, isSuccess = false }: HintPillProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = isSuccess ? 'onPrimary' : 'onPhoto';
   return (
     <View
       role="status"
-      style={[styles.pill, { backgroundColor: isSuccess ? colors.success : colors.scrim }]}
+      style={[
+        styles.pill,
+        hasLargeText && styles.compactPill,
+        { backgroundColor: isSuccess ? colors.success : colors.scrim },
+      ]}
     >
       <Icon icon={icon} color={color} />
       <Text
         variant="bodyStrong"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={color}
-        style={styles.label}
+        style={[styles.label, !hasLargeText && styles.enlargedLabel]}
       >
         {label}
       </Text>
@@ -44,5 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
   },
-  label: { flexShrink: 1, fontSize: 17, fontVariant: ['tabular-nums'] },
+  compactPill: { paddingHorizontal: spacing.sm, borderRadius: radii.control },
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  enlargedLabel: { fontSize: 17 },
 });

@@ -3,10 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDevicePosition, usePlatform } from '@/lib/platform/hooks';
-import { Banner, IconButton } from '@/shared/components';
+import { Banner, IconButton, LargeTextScrollView } from '@/shared/components';
 import { cameraStrings } from '@/shared/constants/strings/camera';
 import { commonStrings } from '@/shared/constants/strings/common';
-import { sizes, spacing } from '@/shared/constants/theme';
+import { radii, sizes, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import type { Coordinates } from '@/shared/types/geo';
 import type { Size } from '@/shared/types/size';
 import { getErrorMessage } from '@/shared/utils/errors';
@@ -50,8 +51,18 @@ export function LiveCamera({
   const aim = useAim();
   const fix = useDevicePosition(true);
   const position = (fix?.accuracyMeters ?? 0) <= MAX_POSITION_ERROR_METERS ? fix : null;
+  const hasLargeText = useHasLargeText();
   const [isReady, setIsReady] = useState(false);
   const [hasGrid, setHasGrid] = useState(false);
+
+  const errorBanner = error !== null && (
+    <Banner
+      tone="danger"
+      message={getErrorMessage(error)}
+      action={retry ? { label: commonStrings.tryAgain, onPress: retry } : undefined}
+      style={!hasLargeText && styles.errorOverPreview}
+    />
+  );
 
   return (
     <>
@@ -66,18 +77,15 @@ export function LiveCamera({
             />
             {hasGrid && <ThirdsGrid />}
             {renderOverlay({ frameSize, aim, position })}
-            {error !== null && (
-              <Banner
-                tone="danger"
-                message={getErrorMessage(error)}
-                action={retry ? { label: commonStrings.tryAgain, onPress: retry } : undefined}
-                style={styles.error}
-              />
-            )}
+            {!hasLargeText && errorBanner}
           </>
         )}
       </CameraFrame>
-      <View style={styles.toolbar}>{toolbar}</View>
+      <View style={styles.toolbar}>
+        <LargeTextScrollView style={styles.scrollingToolbar}>
+          {hasLargeText && errorBanner ? errorBanner : toolbar}
+        </LargeTextScrollView>
+      </View>
       <View style={styles.shutterRow}>
         <View style={styles.side}>{leadingControl}</View>
         <ShutterButton
@@ -99,13 +107,19 @@ export function LiveCamera({
 }
 
 const styles = StyleSheet.create({
-  error: { position: 'absolute', left: spacing.screen, right: spacing.screen, bottom: spacing.sm },
+  errorOverPreview: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    bottom: spacing.sm,
+  },
   toolbar: {
     minHeight: sizes.touchTarget,
     marginTop: spacing.sm,
     marginBottom: spacing.screen,
     paddingHorizontal: spacing.screen,
   },
+  scrollingToolbar: { maxHeight: 150, borderRadius: radii.control },
   shutterRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.lg },
   side: { flex: 1, alignItems: 'center' },
 });

@@ -47,6 +47,7 @@ export function ArchiveScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={strings.title} />}
+      hasFooterError={Boolean(task.error)}
       footer={
         <>
           {task.error && (

@@ -82,6 +82,7 @@ export function GalleryExportScreen(): ReactElement {
   return (
     <Screen
       header={header}
+      hasFooterError={Boolean(task.error)}
       footer={
         <>
           {task.error && (

@@ -43,6 +43,18 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
     onClose();
   }
 
+  const intro = (
+    <View style={[styles.intro, hasLargeText && styles.stackedIntro]}>
+      <Text variant="caption" color="textSecondary" style={!hasLargeText && styles.fill}>
+        {strings.groupPhotos.hint}
+      </Text>
+      <Chip
+        label={areAllSelected(selection, photos) ? strings.deselectAll : strings.selectAll}
+        onPress={() => toggleSelection(photos)}
+      />
+    </View>
+  );
+
   return (
     <Screen
       layout="fixed"
@@ -65,17 +77,10 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
         </ButtonRow>
       }
     >
-      <View style={[styles.intro, hasLargeText && styles.stackedIntro]}>
-        <Text variant="caption" color="textSecondary" style={!hasLargeText && styles.fill}>
-          {strings.groupPhotos.hint}
-        </Text>
-        <Chip
-          label={areAllSelected(selection, photos) ? strings.deselectAll : strings.selectAll}
-          onPress={() => toggleSelection(photos)}
-        />
-      </View>
+      {!hasLargeText && intro}
       <FlashList
         data={splitIntoChunks(photos, COLUMN_COUNT)}
+        ListHeaderComponent={hasLargeText ? intro : null}
         extraData={selection}
         renderItem={({ item }) => (
           <PhotoRow photos={item} selection={selection} showsDates onToggle={toggleSelection} />

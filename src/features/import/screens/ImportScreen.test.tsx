@@ -71,7 +71,7 @@ it('saves the name that is typed in the review', async () => {
   fireEvent.press(await screen.findByText('2 visits · near Bath'));
   fireEvent.changeText(await screen.findByLabelText('Name'), ' The lime ');
   await pressButton('Done');
-  await screen.findByText('The lime');
+  await screen.findByText('The lime', { includeHiddenElements: true });
   await pressButton('Add 3 photos');
 
   await screen.findByText('Added 3 photos');

@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePermission } from '@/lib/platform/hooks';
 import { Button, DisplayTitle, RingsMark, Screen, showErrorToast, Text } from '@/shared/components';
 import { onboardingStrings } from '@/shared/constants/strings/onboarding';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 const ICONS = { camera: Camera, location: MapPin, notifications: Bell };
 const MARK_HEIGHT_FRACTION = 0.32;
@@ -21,6 +22,7 @@ export interface PermissionStepProps {
 
 export function PermissionStep({ kind, progressLabel, onNext }: PermissionStepProps): ReactElement {
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const permission = usePermission(kind);
   const request = useMutation({ mutationFn: permission.request });
   const { title, message } = onboardingStrings.permissions[kind];
@@ -41,7 +43,9 @@ export function PermissionStep({ kind, progressLabel, onNext }: PermissionStepPr
       }
     >
       <View style={styles.mark}>
-        <RingsMark size={height * MARK_HEIGHT_FRACTION} ringCount={6} icon={ICONS[kind]} />
+        {!hasLargeText && (
+          <RingsMark size={height * MARK_HEIGHT_FRACTION} ringCount={6} icon={ICONS[kind]} />
+        )}
       </View>
       <Text variant="overline" color="textSecondary">
         {progressLabel}

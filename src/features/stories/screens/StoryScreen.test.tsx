@@ -154,3 +154,12 @@ it('hides the story after its owner is blocked', async () => {
 
   expect(await screen.findByText('Story not found')).toBeOnTheScreen();
 });
+
+it('offers a way back while the story loads', async () => {
+  api.routes[STORY_ROUTE] = () => new Promise(() => {});
+
+  await renderApp(platform, STORY_PATH);
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});

@@ -92,6 +92,7 @@ export function TimelapseEditor({
     <Screen
       header={header}
       contentStyle={styles.content}
+      hasFooterError={job.error !== null}
       footer={
         <>
           {problem !== null && <Banner message={problem} />}

@@ -74,7 +74,7 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
         style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
       >
         <MapTopBar />
-        <LargeTextScrollView contentContainerStyle={styles.banners}>
+        <LargeTextScrollView style={styles.bannerArea} contentContainerStyle={styles.banners}>
           {renderBanner(styles.floating)}
           <DraftBanner style={styles.floating} />
         </LargeTextScrollView>
@@ -108,6 +108,7 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { flex: 1, gap: spacing.md, padding: spacing.lg },
+  bannerArea: { borderRadius: radii.control },
   banners: { gap: spacing.md },
   card: { borderRadius: radii.card, boxShadow: shadows.floating },
   floating: { boxShadow: shadows.floating },
