@@ -62,7 +62,7 @@ async function visitStoryScreens(tour: AccountTour): Promise<void> {
   await clickButton(keeper, 'Report this story');
   await inspectAtText(tour, keeper, 'report', 'Send report');
   await keeper.navigate('/follows');
-  await inspectAtText(tour, keeper, 'follows', 'Following');
+  await inspectAtText(tour, keeper, 'follows', tree.species!);
   await keeper.navigate('/following');
   await inspectAtText(tour, keeper, 'feed', tree.visits.at(-1)!.note!);
 }

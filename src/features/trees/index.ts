@@ -14,6 +14,7 @@ export { NewTreeScreen } from './screens/NewTreeScreen';
 export { MemorialCard } from './components/MemorialCard';
 export { TreeHeading } from './components/TreeHeading';
 export { TreeHero } from './components/TreeHero';
+export { TreeName } from './components/TreeName';
 export { TreePageSkeleton } from './components/TreePageSkeleton';
 export { TreePaper } from './components/TreePaper';
 export { TreeTopBar, useTopBarHeight } from './components/TreeTopBar';

@@ -5,7 +5,15 @@ import { findNearestTown } from '@/features/gazetteer';
 import type { MapCamera, MapHandle } from '@/lib/platform';
 import { useDevicePosition } from '@/lib/platform/hooks';
 import { useUnits } from '@/lib/preferences/hooks';
-import { Banner, Button, Screen, ScreenHeader, showErrorToast, Text } from '@/shared/components';
+import {
+  Banner,
+  Button,
+  LargeTextScrollView,
+  Screen,
+  ScreenHeader,
+  showErrorToast,
+  Text,
+} from '@/shared/components';
 import { mapStrings } from '@/shared/constants/strings/map';
 import { shadows, spacing } from '@/shared/constants/theme';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
@@ -102,14 +110,17 @@ export function PinPicker({
       header={<ScreenHeader title={title} leading="close" onLeadingPress={onCancel} />}
       footer={
         <>
-          <View accessible aria-live="polite" style={styles.spot}>
-            <Text variant="title" numberOfLines={hasLargeText ? 2 : 1}>
-              {hasSpot ? describeSpot(camera) : strings.noSpot}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {hasSpot ? formatCoordinates(camera) + describeMove() : strings.zoomInFirst}
-            </Text>
-          </View>
+          <LargeTextScrollView style={styles.scrollingText}>
+            {hasLargeText && <Text variant="caption">{hint}</Text>}
+            <View accessible aria-live="polite" style={styles.spot}>
+              <Text variant="title" numberOfLines={hasLargeText ? undefined : 1}>
+                {hasSpot ? describeSpot(camera) : strings.noSpot}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {hasSpot ? formatCoordinates(camera) + describeMove() : strings.zoomInFirst}
+              </Text>
+            </View>
+          </LargeTextScrollView>
           {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
           <Button
             label={confirmLabel}
@@ -128,11 +139,14 @@ export function PinPicker({
         onCameraChange={setCamera}
       />
       {hasSpot && <CenterPin />}
-      <View pointerEvents="box-none" style={styles.overlay}>
-        <Banner
-          message={hint}
-          style={{ boxShadow: shadows.floating, backgroundColor: colors.surface }}
-        />
+      <View pointerEvents="box-none" style={[styles.overlay, hasLargeText && styles.controlsOnly]}>
+        {/* With large text, the hint would cover the pin. */}
+        {!hasLargeText && (
+          <Banner
+            message={hint}
+            style={{ boxShadow: shadows.floating, backgroundColor: colors.surface }}
+          />
+        )}
         <MapControls mapRef={mapRef} devicePosition={devicePosition} locateZoom={SPOT_ZOOM} />
       </View>
     </Screen>
@@ -141,5 +155,7 @@ export function PinPicker({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'space-between', padding: spacing.lg },
+  scrollingText: { maxHeight: 130 },
+  controlsOnly: { justifyContent: 'flex-end' },
   spot: { gap: 2, paddingVertical: spacing.xs },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
 import { UserAvatar } from '@/features/session';
-import { DisplayTitle, Text } from '@/shared/components';
+import { TreeName } from '@/features/trees';
+import { Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { membershipStrings } from '@/shared/constants/strings/memberships';
 import { radii, spacing } from '@/shared/constants/theme';
@@ -39,7 +40,7 @@ export function InvitePreviewHeading({ preview }: InvitePreviewHeadingProps): Re
       <Text color="textSecondary" align="center">
         {isMember ? strings.alreadyMember : strings.invitedBy(ownerName)}
       </Text>
-      <DisplayTitle align="center">{name}</DisplayTitle>
+      <TreeName align="center">{name}</TreeName>
       {details !== '' && (
         <Text variant="italic" color="textSecondary" align="center">
           {details}

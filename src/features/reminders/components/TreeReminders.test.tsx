@@ -44,6 +44,7 @@ it('sets the interval of a tree that has no reminder', async () => {
 
   await pressButton(/Remind me/);
   fireEvent(screen.getAllByLabelText('Remind me').at(-1), 'valueChange', 'Weekly', 1);
+  await pressButton('Done');
 
   expect(await screen.findByText(/^Next on .* at 10:00/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { PhotoImage } from '@/features/photos';
 import { Text, Touchable } from '@/shared/components';
 import { radii, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
 import type { TreeMatch } from '../services/matchingTrees';
@@ -26,19 +27,25 @@ export function TreeResultRow({
   match: { tree, thumbnailPath },
   terms,
 }: TreeResultRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const description = describeTreeMatch(tree, terms);
   return (
     <Touchable onPress={() => openResult(`/tree/${tree.id}`)} style={styles.row}>
       <PhotoImage photo={{ thumbnailPath, localPath: null }} style={styles.photo} />
       <View style={styles.text}>
-        <HighlightedText text={tree.name} terms={terms} variant="cardTitle" numberOfLines={2} />
+        <HighlightedText
+          text={tree.name}
+          terms={terms}
+          variant="cardTitle"
+          numberOfLines={hasLargeText ? 4 : 2}
+        />
         {description !== '' && (
           <HighlightedText
             text={description}
             terms={terms}
             variant="caption"
             color="textSecondary"
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 4 : 2}
           />
         )}
       </View>
@@ -53,13 +60,18 @@ export interface VisitResultRowProps {
 
 export function VisitResultRow({ visit, terms }: VisitResultRowProps): ReactElement {
   const { id, treeId, treeName, note, takenAtLocal, thumbnailPath } = visit;
+  const hasLargeText = useHasLargeText();
   const hasNote = note !== '';
   return (
     <Touchable onPress={() => openResult(`/tree/${treeId}?visitId=${id}`)} style={styles.row}>
       <PhotoImage photo={{ thumbnailPath, localPath: null }} style={styles.photo} />
       <View style={styles.text}>
-        <HighlightedText text={hasNote ? note : treeName} terms={terms} numberOfLines={2} />
-        <View style={styles.caption}>
+        <HighlightedText
+          text={hasNote ? note : treeName}
+          terms={terms}
+          numberOfLines={hasLargeText ? 4 : 2}
+        />
+        <View style={!hasLargeText && styles.caption}>
           {hasNote && (
             <HighlightedText
               text={treeName}
@@ -71,7 +83,7 @@ export function VisitResultRow({ visit, terms }: VisitResultRowProps): ReactElem
             />
           )}
           <Text variant="caption" color="textSecondary" style={styles.date}>
-            {hasNote && '\u00a0· '}
+            {hasNote && !hasLargeText && '\u00a0· '}
             {formatLocalDate(takenAtLocal)}
           </Text>
         </View>

@@ -39,7 +39,7 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
           ref={inputRef}
           role="searchbox"
           aria-label={searchStrings.fieldLabel}
-          placeholder={searchStrings.fieldLabel}
+          placeholder={hasLargeText ? searchStrings.shortFieldLabel : searchStrings.fieldLabel}
           value={text}
           onChangeText={onChangeText}
           autoFocus

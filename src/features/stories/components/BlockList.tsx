@@ -13,7 +13,7 @@ import type { Person } from '../types';
 import { getPersonName } from '../utils/personName';
 import { PROFILE_PICTURE_SIZE, ProfileRow } from './ProfileRow';
 import { RemoteBoundary } from './RemoteBoundary';
-import { RowList } from './RowList';
+import { RowList, RowListSkeleton } from './RowList';
 
 const strings = storyStrings.follows;
 
@@ -51,7 +51,7 @@ export function BlockList(): ReactElement {
   }
 
   return (
-    <RemoteBoundary query={query}>
+    <RemoteBoundary query={query} skeleton={<RowListSkeleton />}>
       {({ people }) => (
         <RowList
           items={people}

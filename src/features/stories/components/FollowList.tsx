@@ -17,7 +17,7 @@ import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
 import { ProfileRow } from './ProfileRow';
 import { RemoteBoundary } from './RemoteBoundary';
-import { RowList } from './RowList';
+import { RowList, RowListSkeleton } from './RowList';
 
 const strings = storyStrings.follows;
 
@@ -52,7 +52,7 @@ export function FollowList({ kind }: FollowListProps): ReactElement {
   });
 
   return (
-    <RemoteBoundary query={query}>
+    <RemoteBoundary query={query} skeleton={<RowListSkeleton />}>
       {({ stories, people }) =>
         kind === 'trees' ? (
           <RowList

@@ -29,9 +29,7 @@ export function ProfileRow({
     <>
       {!hasLargeText && picture}
       <View style={styles.fill}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="bodyStrong">{name}</Text>
         {typeof details === 'string' && (
           <Text variant="caption" color="textSecondary">
             {details}

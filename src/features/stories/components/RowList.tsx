@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { StateView, type StateViewProps } from '@/shared/components';
-import { spacing } from '@/shared/constants/theme';
+import { Skeleton, StateView, type StateViewProps } from '@/shared/components';
+import { sizes, spacing } from '@/shared/constants/theme';
+
+const SKELETON_ROW_COUNT = 3;
 
 export interface RowListProps<Item> {
   items: Item[];
@@ -29,6 +31,17 @@ export function RowList<Item extends { id: string }>({
   );
 }
 
+export function RowListSkeleton(): ReactElement {
+  return (
+    <View style={styles.list}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Skeleton key={index} style={styles.skeletonRow} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
+  skeletonRow: { height: sizes.button, marginTop: spacing.md },
 });

@@ -147,7 +147,7 @@ export function TimelapseEditor({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summaryText: { flex: 1 },
-  selectButton: { marginRight: -spacing.md },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  summaryText: { flexGrow: 1, flexShrink: 1 },
+  selectButton: { marginHorizontal: -spacing.lg },
 });

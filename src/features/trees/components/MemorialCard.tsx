@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Memorial } from '@/lib/db';
 import { Card, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
-import { spacing } from '@/shared/constants/theme';
+import { spacing, typography } from '@/shared/constants/theme';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
+import { getFittingFontScale } from '@/shared/utils/fittingFontScale';
 
 import { formatLifespan } from '../utils/memorialDates';
 
@@ -16,12 +17,18 @@ export interface MemorialCardProps {
 export function MemorialCard({ memorial }: MemorialCardProps): ReactElement {
   const lifespan = formatLifespan(memorial);
   const hasLargeText = useHasLargeText();
+  const lineWidth = useWindowDimensions().width - 2 * (spacing.screen + spacing.lg);
+  const maxNameScale = getFittingFontScale(
+    memorial.personName,
+    typography.title.fontSize,
+    lineWidth,
+  );
   return (
     <Card accessible style={[styles.card, !hasLargeText && styles.wideMargins]}>
       <Text variant="overline" color="textSecondary" align="center">
         {treeStrings.page.inMemoryOf}
       </Text>
-      <Text variant="title" align="center">
+      <Text variant="title" align="center" maxFontSizeMultiplier={maxNameScale}>
         {memorial.personName}
       </Text>
       {lifespan !== null && (

@@ -4,16 +4,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tree } from '@/lib/db';
-import { DisplayTitle, Icon, Text } from '@/shared/components';
+import { Icon, Text } from '@/shared/components';
 import { treeStrings } from '@/shared/constants/strings/trees';
 import { spacing } from '@/shared/constants/theme';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import { getDefaultPlaceName } from '../utils/placeName';
+import { isLongTreeName, TreeName } from './TreeName';
 
 const strings = treeStrings.page;
-/** A longer name is set smaller, so that it leaves room for the rest of the page. */
-const MAX_DISPLAY_NAME_LENGTH = 32;
 
 export interface TreeHeadingProps {
   tree: Pick<Tree, 'name' | 'species' | 'placeName' | 'privacy' | 'lat' | 'lng'>;
@@ -22,8 +21,7 @@ export interface TreeHeadingProps {
 export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   const { name, species, placeName, privacy } = tree;
   const hasLargeText = useHasLargeText();
-  const isLongName = name.length > MAX_DISPLAY_NAME_LENGTH;
-  const nameStyle = !hasLargeText && styles.name;
+  const isLongName = isLongTreeName(name);
   const place =
     placeName !== null && placeName === getDefaultPlaceName(tree)
       ? strings.near(placeName)
@@ -32,13 +30,7 @@ export function TreeHeading({ tree }: TreeHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={!hasLargeText && styles.titleRow}>
-        {isLongName ? (
-          <Text role="heading" variant="title" style={nameStyle}>
-            {name}
-          </Text>
-        ) : (
-          <DisplayTitle style={nameStyle}>{name}</DisplayTitle>
-        )}
+        <TreeName style={!hasLargeText && styles.name}>{name}</TreeName>
         <View style={[styles.privacy, !isLongName && !hasLargeText && styles.privacyBesideDisplay]}>
           <Icon icon={privacy === 'private' ? Lock : Globe} color="textSecondary" size={14} />
           <Text variant="caption" color="textSecondary">

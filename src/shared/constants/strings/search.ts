@@ -3,6 +3,7 @@ import { formatNumber } from '../../utils/formatNumber';
 export const searchStrings = {
   open: 'Search',
   fieldLabel: 'Search your trees',
+  shortFieldLabel: 'Search',
   clear: 'Clear the search text',
   years: 'Year',
   months: 'Month',
