@@ -19,6 +19,10 @@ test('onboarding, settings and an unknown link', async ({ openPhone }) => {
   await expect(page.getByText('GeoNames')).toBeVisible();
   await captureScreen(page, 'credits');
 
+  await phone.navigate('/settings/licenses');
+  await expect(page.getByRole('button', { name: /^@/ }).first()).toBeVisible();
+  await captureScreen(page, 'licenses');
+
   await phone.navigate('/no/such/page');
   await expect(page.getByText('This link leads nowhere')).toBeVisible();
   await captureScreen(page, 'not-found');

@@ -48,6 +48,10 @@ test('owner menu', async ({ openPhone }) => {
   await clickButton(phone, 'Edit');
   await expect(page.getByLabel('Name', { exact: true })).toBeVisible();
   await captureScreen(page, 'edit');
+  await page
+    .getByLabel('Died', { exact: true })
+    .evaluate((input) => input.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'edit-dates');
   await page.getByText(/^A reminder comes on this day/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'edit-memorial');
   await clickButton(phone, 'Close');

@@ -20,7 +20,7 @@ export function LargeTitle({ title, subtitle, trailing, style }: LargeTitleProps
     <View style={[styles.container, style]}>
       <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
         <DisplayTitle style={styles.title}>{title}</DisplayTitle>
-        {trailing}
+        {trailing ? <View style={styles.row}>{trailing}</View> : null}
       </View>
       {subtitle !== undefined && (
         <Text variant="caption" color="textSecondary">

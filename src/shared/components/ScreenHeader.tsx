@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },

@@ -121,6 +121,7 @@ export function AlignmentEditor({ target, ...props }: AlignmentEditorProps): Rea
 
 const styles = StyleSheet.create({
   controls: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

@@ -75,7 +75,7 @@ export function ReferencePicker({
 const styles = StyleSheet.create({
   thumbnail: { width: 48, height: 48, borderRadius: radii.small },
   list: { marginHorizontal: -spacing.screen },
-  listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  listContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   option: { alignItems: 'center', gap: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.control + 4 },
   optionPhoto: { width: 96, height: 128, borderRadius: radii.control },

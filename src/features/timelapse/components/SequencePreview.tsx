@@ -9,7 +9,7 @@ import { AlignedPhoto, type CropLayout } from '@/features/alignment';
 import type { VisitCover } from '@/features/visits';
 import { Badge, IconButton, RingsMark } from '@/shared/components';
 import { timelapseStrings as strings } from '@/shared/constants/strings/timelapse';
-import { radii, spacing } from '@/shared/constants/theme';
+import { radii, sizes, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { formatLocalDate } from '@/shared/utils/formatDate';
 
@@ -69,11 +69,9 @@ export function SequencePreview({ covers, layout, options }: SequencePreviewProp
       <View accessible role="img" aria-label={strings.preview} style={StyleSheet.absoluteFill}>
         {layers}
         {current && options.hasDates && (
-          <Badge
-            label={formatLocalDate(current.visit.takenAtLocal)}
-            tone="onPhoto"
-            style={styles.date}
-          />
+          <View style={styles.date}>
+            <Badge label={formatLocalDate(current.visit.takenAtLocal)} tone="onPhoto" />
+          </View>
         )}
       </View>
       {current === undefined ? (
@@ -100,6 +98,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   layer: { position: 'absolute' },
-  date: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  date: {
+    position: 'absolute',
+    left: spacing.md,
+    right: sizes.touchTarget + spacing.md,
+    bottom: spacing.md,
+  },
   playButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

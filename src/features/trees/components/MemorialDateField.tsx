@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LocalTimePicker } from '@/features/visits';
-import { Button, IconButton, TextField } from '@/shared/components';
+import { IconButton, TextField } from '@/shared/components';
 import { treeFormStrings } from '@/shared/constants/strings/treeForm';
 import { sizes, spacing, typography } from '@/shared/constants/theme';
 import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
@@ -16,7 +16,7 @@ import { formatMemorialDate, getMonthDay } from '../utils/memorialDates';
 
 const strings = treeFormStrings.memorial;
 const YEAR_LENGTH = 4;
-/** From the bottom of the label to the buttons, which lie inside the input. */
+/** From the bottom of the label to the buttons, which lie inside the input unless text is large. */
 const BUTTON_OFFSET = 10;
 
 export interface MemorialDateFieldProps extends TreeFieldProps {
@@ -34,17 +34,8 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
   const labelHeight = typography.captionStrong.lineHeight * useWindowDimensions().fontScale;
   const hasLargeText = useHasLargeText();
   const isFullDate = getMonthDay(value) !== null;
-  const yearOnlyAction = {
-    icon: X,
-    label: strings.useYearOnly(label),
-    onPress: () => onChange(value.slice(0, YEAR_LENGTH)),
-  };
-  const pickDateAction = {
-    icon: Calendar,
-    label: strings.pickFullDate(label),
-    onPress: () => setIsPickerOpen(true),
-  };
-  const actions = isFullDate ? [yearOnlyAction, pickDateAction] : [pickDateAction];
+  const buttonVariant = hasLargeText ? 'muted' : 'plain';
+  const overlayStyle = [styles.buttonsInInput, { top: labelHeight + BUTTON_OFFSET }];
 
   return (
     <View style={styles.field}>
@@ -61,17 +52,22 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
         multiline={isFullDate && hasLargeText}
         style={!hasLargeText && styles.inputWithButtons}
       />
-      {hasLargeText ? (
-        actions.map((action) => (
-          <Button key={action.label} variant="secondary" isCompact {...action} />
-        ))
-      ) : (
-        <View style={[styles.buttons, { top: labelHeight + BUTTON_OFFSET }]}>
-          {actions.map((action) => (
-            <IconButton key={action.label} {...action} />
-          ))}
-        </View>
-      )}
+      <View style={[styles.buttons, !hasLargeText && overlayStyle]}>
+        {isFullDate && (
+          <IconButton
+            icon={X}
+            label={strings.useYearOnly(label)}
+            variant={buttonVariant}
+            onPress={() => onChange(value.slice(0, YEAR_LENGTH))}
+          />
+        )}
+        <IconButton
+          icon={Calendar}
+          label={strings.pickFullDate(label)}
+          variant={buttonVariant}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
       {isPickerOpen && (
         <LocalTimePicker
           mode="date"
@@ -88,5 +84,6 @@ export function MemorialDateField({ form, name, label }: MemorialDateFieldProps)
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   inputWithButtons: { paddingRight: 2 * sizes.touchTarget },
-  buttons: { position: 'absolute', right: spacing.xs, flexDirection: 'row' },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  buttonsInInput: { position: 'absolute', right: spacing.xs, gap: 0 },
 });

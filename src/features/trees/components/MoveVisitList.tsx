@@ -60,7 +60,7 @@ export function MoveVisitList({ visit }: MoveVisitListProps): ReactElement {
           <Text variant="cardTitle" numberOfLines={2}>
             {tree.name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary">
             {[tree.species, tree.placeName].filter(Boolean).join(' · ')}
           </Text>
         </View>

@@ -7,6 +7,7 @@ import { Banner, Button, Sheet, Text } from '@/shared/components';
 import { commonStrings } from '@/shared/constants/strings/common';
 import { yearReviewStrings as strings } from '@/shared/constants/strings/yearReview';
 import { radii, spacing } from '@/shared/constants/theme';
+import { FontScalingContext } from '@/shared/hooks/useHasLargeText';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { getErrorMessage } from '@/shared/utils/errors';
 
@@ -48,18 +49,20 @@ function ShareYearContent({ review }: Pick<ShareYearSheetProps, 'review'>): Reac
           collapsable={false}
           style={[styles.image, { backgroundColor: colors.surfaceMuted }]}
         >
-          <View style={styles.heading}>
-            <Text variant="title">{strings.title(review.year)}</Text>
-            <Text variant="italic" color="textSecondary">
-              {commonStrings.appName}
-            </Text>
-          </View>
-          <Collage
-            photos={review.collagePhotos}
-            onPhotoLoadEnd={({ visitId }) => setLoadedVisitIds((ids) => [...ids, visitId])}
-          />
-          <YearFigures review={review} />
-          <MonthStrip review={review} />
+          <FontScalingContext value={false}>
+            <View style={styles.heading}>
+              <Text variant="title">{strings.title(review.year)}</Text>
+              <Text variant="italic" color="textSecondary">
+                {commonStrings.appName}
+              </Text>
+            </View>
+            <Collage
+              photos={review.collagePhotos}
+              onPhotoLoadEnd={({ visitId }) => setLoadedVisitIds((ids) => [...ids, visitId])}
+            />
+            <YearFigures review={review} />
+            <MonthStrip review={review} />
+          </FontScalingContext>
         </View>
       </View>
       {share.error && <Banner tone="danger" message={getErrorMessage(share.error)} />}

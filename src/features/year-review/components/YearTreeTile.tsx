@@ -6,6 +6,7 @@ import { PhotoImage } from '@/features/photos';
 import { Badge, Text, Touchable } from '@/shared/components';
 import { yearReviewStrings as strings } from '@/shared/constants/strings/yearReview';
 import { radii, spacing } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 
 import type { YearTree } from '../services/yearTrees';
 
@@ -17,13 +18,14 @@ export interface YearTreeTileProps {
 }
 
 export function YearTreeTile({ tree }: YearTreeTileProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable onPress={() => router.push(`/tree/${tree.id}`)} style={styles.tile}>
       <PhotoImage
         photo={{ thumbnailPath: tree.thumbnailPath, localPath: null }}
         style={styles.photo}
       />
-      <Text variant="captionStrong" numberOfLines={2}>
+      <Text variant="captionStrong" numberOfLines={hasLargeText ? 4 : 2}>
         {tree.name}
       </Text>
       <Text variant="caption" color="textSecondary">
