@@ -23,7 +23,7 @@ export function AccountIdentity({ account }: AccountIdentityProps): ReactElement
       )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{account.displayName}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={hasLargeText ? undefined : 1}>
           {account.email}
         </Text>
       </View>

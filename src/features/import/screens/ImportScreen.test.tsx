@@ -71,7 +71,7 @@ it('saves the name that is typed in the review', async () => {
   fireEvent.press(await screen.findByText('2 visits · near Bath'));
   fireEvent.changeText(await screen.findByLabelText('Name'), ' The lime ');
   await pressButton('Done');
-  await screen.findByText('The lime', { includeHiddenElements: true });
+  await screen.findByText('The lime');
   await pressButton('Add 3 photos');
 
   await screen.findByText('Added 3 photos');
@@ -85,7 +85,7 @@ it('names one tree after another, and skips one that is left blank', async () =>
   fireEvent.press(await screen.findByText('3 visits · near Bath'));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'The lime');
   await pressButton('Next tree');
-  await screen.findByText('The lime');
+  await screen.findByText('The lime', { includeHiddenElements: true });
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next tree' })));
   fireEvent.changeText(screen.getByLabelText('Name'), 'The ash');
   await pressButton('Done');

@@ -29,7 +29,9 @@ export function ProfileRow({
     <>
       {!hasLargeText && picture}
       <View style={styles.fill}>
-        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
+          {name}
+        </Text>
         {typeof details === 'string' && (
           <Text variant="caption" color="textSecondary">
             {details}
