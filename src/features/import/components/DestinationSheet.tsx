@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/features/photos';
 import { useDiaryQuery } from '@/lib/diary/hooks';
-import { SettingsGroup, SettingsRow, Sheet, Text, TextField, Touchable } from '@/shared/components';
+import {
+  Button,
+  SettingsGroup,
+  SettingsRow,
+  Sheet,
+  Text,
+  TextField,
+  Touchable,
+} from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
 import { radii, sizes, spacing } from '@/shared/constants/theme';
 import { getDistanceMeters } from '@/shared/utils/geo';
@@ -18,8 +26,8 @@ import type { Destination } from '../utils/editGroups';
 import { SourceImage } from './SourceImage';
 
 const { destination: strings } = importStrings;
-/** The search field reaches the trees beyond this many in a section. */
-const MAX_LISTED_TREES = 8;
+const INITIAL_TREE_COUNT = 8;
+const MORE_TREE_COUNT = 30;
 
 interface DestinationListProps {
   source: ImportGroup;
@@ -62,8 +70,7 @@ function searchNewGroups(groups: ImportGroup[], source: ImportGroup, text: strin
   return groups
     .filter((group) => group.id !== source.id && group.tree === null && !group.isLeftOut)
     .filter((group) => term === '' || normalizeSearchText(getGroupName(group)).includes(term))
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .slice(0, MAX_LISTED_TREES);
+    .sort((first, second) => getDistance(first) - getDistance(second));
 }
 
 function DestinationList({
@@ -73,7 +80,9 @@ function DestinationList({
   onSelect,
 }: DestinationListProps): ReactElement {
   const [text, setText] = useState('');
-  const search = { text, origin: source.location, limit: MAX_LISTED_TREES };
+  const [limit, setLimit] = useState(INITIAL_TREE_COUNT);
+  // One extra row tells whether there are more.
+  const search = { text, origin: source.location, limit: limit + 1 };
   const { data = [] } = useDiaryQuery(
     ['importDestinations', search],
     (diary) => searchExistingTrees(diary, search),
@@ -81,9 +90,10 @@ function DestinationList({
       placeholderData: keepPreviousData,
     },
   );
-  const summaries = data.filter(({ tree }) => tree.id !== source.tree?.id);
+  const summaries = data.slice(0, limit).filter(({ tree }) => tree.id !== source.tree?.id);
   const newGroups = searchNewGroups(groups, source, text);
-  const isSearchable = text !== '' || Math.max(data.length, newGroups.length) === MAX_LISTED_TREES;
+  const matchCount = Math.max(data.length, newGroups.length);
+  const isSearchable = text !== '' || matchCount > INITIAL_TREE_COUNT;
   const canBecomeNewTree = source.tree !== null || photoCount < source.photos.length;
 
   return (
@@ -103,7 +113,7 @@ function DestinationList({
       )}
       {newGroups.length > 0 && (
         <SettingsGroup title={strings.inImport}>
-          {newGroups.map((group) => (
+          {newGroups.slice(0, limit).map((group) => (
             <TreeRow
               key={group.id}
               name={getGroupName(group)}
@@ -126,6 +136,13 @@ function DestinationList({
             />
           ))}
         </SettingsGroup>
+      )}
+      {matchCount > limit && (
+        <Button
+          label={strings.showMore}
+          variant="secondary"
+          onPress={() => setLimit(limit + MORE_TREE_COUNT)}
+        />
       )}
       {newGroups.length + summaries.length === 0 && (
         <Text color="textSecondary">{strings.noMatch}</Text>

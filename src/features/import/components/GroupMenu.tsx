@@ -10,7 +10,7 @@ import { ActionSheet, type SheetAction } from '@/shared/components';
 import { importStrings } from '@/shared/constants/strings/import';
 
 import type { ImportGroup } from '../types';
-import { getGroupName } from '../utils/describeGroup';
+import { getGroupName, getGroupStatus } from '../utils/describeGroup';
 import type { GroupPanel } from './GroupCard';
 
 const { review: strings } = importStrings;
@@ -32,20 +32,31 @@ export function GroupMenu({
   onLeaveOut,
   onInclude,
 }: GroupMenuProps): ReactElement {
-  const newTreeActions: SheetAction[] = [
-    { label: strings.rename, icon: Pencil, onPress: () => onOpen('rename') },
-    {
-      label: group.location === null ? strings.dropPin : strings.movePin,
-      icon: MapPin,
-      onPress: () => onOpen('pin'),
-    },
-  ];
+  const needsPin = getGroupStatus(group) === 'needsPin';
+  const hasSeveralPhotos = group.photos.length > 1;
+  const newTreeActions: SheetAction[] = needsPin
+    ? [
+        {
+          label: strings.dropPin,
+          description: hasSeveralPhotos ? strings.dropPinHint : undefined,
+          icon: MapPin,
+          onPress: () => onOpen('pin'),
+        },
+      ]
+    : [
+        { label: strings.rename, icon: Pencil, onPress: () => onOpen('rename') },
+        { label: strings.movePin, icon: MapPin, onPress: () => onOpen('pin') },
+      ];
+  const splitAction: SheetAction = {
+    label: strings.split,
+    description: needsPin ? strings.splitHint : undefined,
+    icon: Split,
+    onPress: () => onOpen('photos'),
+  };
   const actions: SheetAction[] = [
     ...(group.tree === null ? newTreeActions : []),
     { label: strings.sendToTree, icon: TreeDeciduous, onPress: () => onOpen('destination') },
-    ...(group.photos.length > 1
-      ? [{ label: strings.split, icon: Split, onPress: () => onOpen('photos') }]
-      : []),
+    ...(hasSeveralPhotos ? [splitAction] : []),
     { label: strings.leaveOut, icon: EyeOff, onPress: onLeaveOut },
   ];
 
@@ -53,7 +64,7 @@ export function GroupMenu({
     <ActionSheet
       isOpen={isOpen}
       onClose={onClose}
-      title={getGroupName(group)}
+      title={needsPin ? strings.noPlaceTitle(group.photos.length) : getGroupName(group)}
       actions={
         group.isLeftOut ? [{ label: strings.include, icon: Plus, onPress: onInclude }] : actions
       }

@@ -10,7 +10,7 @@ import { getLocalDay } from '@/shared/utils/localTime';
 import { splitIntoChunks } from '@/shared/utils/splitIntoChunks';
 
 import type { ImportGroup, ImportSource } from '../types';
-import { getGroupName } from '../utils/describeGroup';
+import { getGroupName, getGroupStatus } from '../utils/describeGroup';
 import type { Destination } from '../utils/editGroups';
 import { areAllSelected, type Selection, togglePhotos } from '../utils/togglePhotos';
 import { DestinationSheet } from './DestinationSheet';
@@ -40,7 +40,12 @@ export function GroupPhotos({ group, groups, onMove, onClose }: GroupPhotosProps
 
   function moveSelection(destination: Destination): void {
     onMove(new Set(selection.keys()), destination);
-    onClose();
+    // Photos without a place are often of many trees, so they are sorted one after another.
+    if (getGroupStatus(group) === 'needsPin' && !areAllSelected(selection, photos)) {
+      setSelection(new Map());
+    } else {
+      onClose();
+    }
   }
 
   const intro = (

@@ -18,7 +18,9 @@ export function ReviewHeader({
   skipped: { duplicateCount, failures },
 }: ReviewHeaderProps): ReactElement {
   const [isShowingFailures, setIsShowingFailures] = useState(false);
-  const treeCount = groups.filter(({ isLeftOut }) => !isLeftOut).length;
+  const treeCount = groups.filter(
+    ({ isLeftOut, location }) => !isLeftOut && location !== null,
+  ).length;
   const photoCount = groups.reduce((count, { photos }) => count + photos.length, duplicateCount);
   const failureTitle = strings.failures.title(failures.length);
 

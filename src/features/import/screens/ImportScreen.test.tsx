@@ -29,6 +29,14 @@ async function createDiaryWithLibrary(distancesMeters: (number | null)[]) {
   return diary;
 }
 
+async function createDiaryWithLargeLibrary(photoCount: number) {
+  const diary = await createTestDiary();
+  for (let index = 0; index < photoCount; index += 1) {
+    diary.platform.photoLibrary.addAsset(`/library/${index}.jpg`);
+  }
+  return diary;
+}
+
 async function importWholeLibrary(diary: TestDiary, url = '/import') {
   await renderApp(diary.platform, url);
   await pressButton('Select all in June 2026');
@@ -105,6 +113,58 @@ it('asks what to do with photos that have no place before it adds anything', asy
 
   expect(await screen.findByRole('button', { name: 'Add 1 photo' })).toBeOnTheScreen();
   expect(await listTreeNames(diary)).toEqual([]);
+});
+
+it('says why photos have no place, and asks for one pin', async () => {
+  await importWholeLibrary(await createDiaryWithLibrary([0, null, null]));
+
+  expect(await screen.findByText(/^Location was off/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Drop pin/ })).toHaveLength(1);
+});
+
+it('does not count the photos without a place as a tree', async () => {
+  await importWholeLibrary(await createDiaryWithLibrary([0, 500, null]));
+
+  expect(await screen.findByText('We found 2 trees')).toBeOnTheScreen();
+});
+
+it('stays on the photos without a place while some are left to sort', async () => {
+  await importWholeLibrary(await createDiaryWithLibrary([0, null, null]));
+  await press('Add 3 photos');
+  await press(/^Split or move photos/);
+
+  await press(/^1\.jpg/, 'checkbox');
+  await press('Move');
+  await press(/^Tree near Bath/);
+
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
+});
+
+it('offers every tree of a large import as a destination', async () => {
+  const distancesMeters = Array.from({ length: 10 }, (_, index) => index * 100);
+  await importWholeLibrary(await createDiaryWithLibrary([...distancesMeters, null]));
+  await press('Add 11 photos');
+  await press('Send to another tree');
+
+  await press('Show more trees');
+
+  expect(await screen.findAllByRole('button', { name: /^Tree near Bath/ })).toHaveLength(10);
+});
+
+it('refuses to select 2,001 photos, and names the limit', async () => {
+  await renderApp((await createDiaryWithLargeLibrary(2_001)).platform, '/import');
+
+  await press('Select all in June 2026');
+
+  expect(await screen.findByText(/^One import takes up to 2,000 photos/)).toBeOnTheScreen();
+});
+
+it('selects 2,000 photos', async () => {
+  await renderApp((await createDiaryWithLargeLibrary(2_000)).platform, '/import');
+
+  await press('All 2,000 photos', 'checkbox');
+
+  expect(await screen.findByText('Continue with 2,000 photos')).toBeOnTheScreen();
 });
 
 it('asks before it discards the changes of a review', async () => {

@@ -6,7 +6,7 @@ function formatPhotoCount(count: number): string {
 }
 
 function describeDuplicates(count: number): string {
-  return `${formatNumber(count)} ${count === 1 ? 'was' : 'were'} already in your diary.`;
+  return `Skipped ${formatCount(count, 'duplicate')}.`;
 }
 
 export const importStrings = {
@@ -46,11 +46,14 @@ export const importStrings = {
     stop: 'Stop',
   },
   review: {
-    title: (treeCount: number): string => `We found ${formatCount(treeCount, 'tree')}`,
+    title: (treeCount: number): string =>
+      treeCount === 0 ? 'Sort your photos' : `We found ${formatCount(treeCount, 'tree')}`,
     subtitle: (photoCount: number, duplicateCount: number): string =>
-      `in ${formatPhotoCount(photoCount)}, by where they were taken. ${duplicateCount > 0 ? describeDuplicates(duplicateCount) : ''}`.trim(),
+      `${formatPhotoCount(photoCount)}, grouped by where they were taken. ${duplicateCount > 0 ? describeDuplicates(duplicateCount) : ''}`.trim(),
     unnamed: 'Name this tree',
     noPlace: 'No place in these photos',
+    noPlaceTitle: (count: number): string =>
+      `${formatPhotoCount(count)} ${count === 1 ? 'has' : 'have'} no place`,
     noPlaceReason:
       'Location was off, or a photo picker or chat app removed it. One pin covers them all.',
     statuses: { new: 'New', existing: 'Existing', needsPin: 'Drop pin', leftOut: 'Left out' },
@@ -67,9 +70,11 @@ export const importStrings = {
     nameLabel: 'Name',
     nextTree: 'Next tree',
     dropPin: 'Drop pin',
+    dropPinHint: 'If they are all of one tree',
     movePin: 'Move pin',
     sendToTree: 'Send to another tree',
     split: 'Split or move photos',
+    splitHint: 'If they are of several trees',
     leaveOut: 'Leave out',
     include: 'Add these after all',
     discardTitle: 'Go back to your photos?',
@@ -88,6 +93,7 @@ export const importStrings = {
     inImport: 'In this import',
     inDiary: 'In your diary',
     search: 'Find a tree',
+    showMore: 'Show more trees',
     noMatch: 'No other tree was found.',
   },
   failures: {
