@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { useDiary } from '@/lib/diary/hooks';
 
@@ -6,5 +7,12 @@ import { startBackgroundAlignment } from '../services/startBackgroundAlignment';
 
 export function useBackgroundAlignment(): void {
   const diary = useDiary();
-  useEffect(() => startBackgroundAlignment(diary), [diary]);
+  const { treeId } = useGlobalSearchParams<{ treeId?: string }>();
+  const openTreeIdRef = useRef(treeId);
+
+  useEffect(() => {
+    openTreeIdRef.current = treeId;
+  }, [treeId]);
+
+  useEffect(() => startBackgroundAlignment(diary, () => openTreeIdRef.current), [diary]);
 }

@@ -87,6 +87,29 @@ it('tries an unmatched photo again once a closer reference has lined up', async 
   expect(second.alignment.referenceFrameId).toBe(first.id);
 });
 
+it('turns to a tree that is opened during the pass', async () => {
+  const { diary, align, listCovers } = await createTreeWithFakeAligner();
+  const [olderTree] = await diary.database.read.select().from(trees);
+  diary.platform.clock.advance(1_000);
+  const newerTreeId = await createTestTree(diary);
+  for (const month of ['01', '02', '03', '04']) {
+    await createSceneVisit(diary, newerTreeId, `2026-${month}-15T10:00:00`);
+  }
+  const controller = new AbortController();
+  let openTreeId;
+  align.mockImplementation(async () => {
+    if (openTreeId !== undefined) {
+      controller.abort();
+    }
+    openTreeId = olderTree.id;
+    return MATCH;
+  });
+
+  await alignPendingPhotos(diary, { signal: controller.signal, getOpenTreeId: () => openTreeId });
+
+  expect((await listCovers())[1].alignment.source).toBe('automatic');
+});
+
 it('resumes after the worker was terminated', async () => {
   const { diary, align, listCovers } = await createTreeWithFakeAligner();
   align.mockRejectedValueOnce(new MediaError('terminated', 'killed'));

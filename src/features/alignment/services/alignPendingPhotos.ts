@@ -85,12 +85,29 @@ async function alignCover(diary: Diary, { treeId, photoId }: PendingCover): Prom
   }
 }
 
+export interface AlignmentPassOptions {
+  signal?: AbortSignal;
+  /** Read before each photo. That tree's photos go first, also those added during the pass. */
+  getOpenTreeId?: () => string | undefined;
+}
+
 /** Aligns each pending cover photo. All progress is in the database, so a stop loses nothing. */
-export async function alignPendingPhotos(diary: Diary, signal?: AbortSignal): Promise<void> {
-  for (const pendingCover of await listPendingCovers(diary)) {
-    if (signal?.aborted) {
+export async function alignPendingPhotos(
+  diary: Diary,
+  { signal, getOpenTreeId }: AlignmentPassOptions = {},
+): Promise<void> {
+  const pendingCovers = await listPendingCovers(diary);
+  const triedPhotoIds = new Set<string>();
+  const isUntried = ({ photoId }: PendingCover): boolean => !triedPhotoIds.has(photoId);
+
+  while (!signal?.aborted) {
+    const openTreeId = getOpenTreeId?.();
+    const openCovers = openTreeId === undefined ? [] : await listPendingCovers(diary, openTreeId);
+    const nextCover = openCovers.find(isUntried) ?? pendingCovers.find(isUntried);
+    if (nextCover === undefined) {
       return;
     }
-    await alignCover(diary, pendingCover);
+    triedPhotoIds.add(nextCover.photoId);
+    await alignCover(diary, nextCover);
   }
 }

@@ -7,7 +7,10 @@ import { alignPendingPhotos } from './alignPendingPhotos';
 const START_DELAY_MS = 1_500;
 
 /** Aligns pending photos now and after each commit, one pass at a time, until it is stopped. */
-export function startBackgroundAlignment(diary: Diary): Unsubscribe {
+export function startBackgroundAlignment(
+  diary: Diary,
+  getOpenTreeId: () => string | undefined,
+): Unsubscribe {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasNewCommit = false;
@@ -15,7 +18,7 @@ export function startBackgroundAlignment(diary: Diary): Unsubscribe {
   async function runPass(): Promise<void> {
     hasNewCommit = false;
     try {
-      await alignPendingPhotos(diary, controller.signal);
+      await alignPendingPhotos(diary, { signal: controller.signal, getOpenTreeId });
     } catch (error) {
       // After a stop, the diary may have been closed in mid-pass.
       if (!controller.signal.aborted) {
