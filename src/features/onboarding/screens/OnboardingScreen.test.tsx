@@ -61,3 +61,9 @@ it('stores that it is complete', async () => {
     '"hasCompletedOnboarding":true',
   );
 });
+
+it('tells someone who came by an invite link that it leads there', async () => {
+  await renderApp(createFakePlatform(), '/join/token-1', { hasCompletedOnboarding: false });
+
+  expect(await screen.findByRole('button', { name: 'Continue to my invite' })).toBeOnTheScreen();
+});

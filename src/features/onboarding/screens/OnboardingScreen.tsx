@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -16,6 +17,7 @@ export interface OnboardingScreenProps {
 
 export function OnboardingScreen({ onSignInChoice }: OnboardingScreenProps): ReactElement {
   const updatePreferences = useUpdatePreferences();
+  const isInvited = usePathname().startsWith('/join/');
   // Step 0 is the welcome; each later step asks for one permission.
   const [step, setStep] = useState(0);
   const permissionKind = PERMISSION_KINDS[step - 1];
@@ -42,7 +44,13 @@ export function OnboardingScreen({ onSignInChoice }: OnboardingScreenProps): Rea
   }
 
   if (permissionKind === undefined) {
-    return <WelcomeStep onStart={() => leaveWelcome(false)} onSignIn={() => leaveWelcome(true)} />;
+    return (
+      <WelcomeStep
+        isInvited={isInvited}
+        onStart={() => leaveWelcome(false)}
+        onSignIn={() => leaveWelcome(true)}
+      />
+    );
   }
   return (
     <PermissionStep

@@ -3,6 +3,8 @@ export const onboardingStrings = {
   privacy: 'Your trees are private unless you share them.',
   offline: 'Your diary stays on this phone and works without signal.',
   start: 'Start my diary',
+  invited: 'You’ve been invited to keep a tree with someone.',
+  openInvite: 'Continue to my invite',
   signIn: 'I already have an account',
   continue: 'Continue',
   skip: 'Not now',
