@@ -34,7 +34,7 @@ function waitForAlertCount(expectedCount: number) {
 it('shows the date of the next alert on the Tree Page', async () => {
   await renderApp(diary.platform, `/tree/${treeId}`);
 
-  expect(await screen.findByText('Next on Jan 31')).toBeOnTheScreen();
+  expect(await screen.findByText('Next on Jan 31, 2027')).toBeOnTheScreen();
 });
 
 it('sets the interval of a tree that has no reminder', async () => {

@@ -19,5 +19,5 @@ export function summarizeReminders(reminders: Reminder[]): string {
     .sort();
   return fireAt === undefined
     ? reminderStrings.muted
-    : reminderStrings.summary(formatInstant(fireAt, 'dayMonth'));
+    : reminderStrings.summary(formatInstant(fireAt, 'medium'));
 }
