@@ -1,6 +1,6 @@
 import { expect, test } from './harness';
 
-test('search and the review keep a photo on its own date in another time zone', async ({
+test('the timeline, search and the review keep a photo on its own date in another time zone', async ({
   openPhone,
 }) => {
   // In Seoul the photo's instant is already 1 January 2025.
@@ -13,6 +13,9 @@ test('search and the review keep a photo on its own date in another time zone', 
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Park elm');
   await page.getByRole('button', { name: 'Save tree' }).click();
   await expect(page).toHaveURL(/\/tree\//);
+
+  await page.getByRole('button', { name: 'Open photo from 31 December 2024' }).click();
+  await expect(page.getByText('23:30')).toBeVisible();
 
   await phone.launch('/review');
   await expect(page.getByRole('heading', { name: '2024 in trees' })).toBeVisible();

@@ -101,6 +101,18 @@ it.each(['thumbnail', 'display'])('has no EXIF or XMP in the public %s file', as
   expect((await sharp(bytes).metadata()).format).toBe('jpeg');
 });
 
+it.each(['thumbnail', 'display'])(
+  'has no file name in the headers of the public %s file',
+  async (variant) => {
+    const { photo } = await createFollowedStory();
+
+    const response = await server.request('GET', `/photos/${photo.id}/${variant}`);
+
+    expect(response.status).toBe(200);
+    expect([...response.headers].join('\n')).not.toMatch(/filename|\.jpe?g|51\.50|0\.127/i);
+  },
+);
+
 describe.each<[Setting, Setting]>([
   ['private', 'approximate'],
   ['private', 'exact'],

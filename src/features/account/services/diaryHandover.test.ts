@@ -4,7 +4,8 @@ import { addTreeWithVisit, createAccountPhone, listIntactTrees } from '@test/acc
 import { createTestDiary, createTestPhoto } from '@test/factories';
 import { FakeApiError } from '@test/fakes/fakeApi';
 
-import { loadSession } from '@/features/session/core';
+import { loadSession, sessionStore } from '@/features/session/core';
+import { syncDiary } from '@/features/sync/core';
 import { createDraft, listDrafts } from '@/features/visits/core';
 import { trees, visits } from '@/lib/db';
 import { GUEST_USER_ID } from '@/lib/diary';
@@ -95,6 +96,24 @@ describe('signing out', () => {
     await phone.switchDiary();
 
     expect(await listIntactTrees(await phone.signIn())).toEqual(['Old oak']);
+  });
+
+  it('keeps unsynced visits through a 401, a sign-out and another account', async () => {
+    const diary = await phone.signIn();
+    await addTreeWithVisit(diary, 'Ash');
+    await addTreeWithVisit(diary, 'Oak');
+    phone.api.routes['post /sync/push'] = () => {
+      throw new FakeApiError(401, 'unauthorized');
+    };
+    await syncDiary(diary);
+    expect(sessionStore.getState().token).toBeNull();
+
+    await signOut(diary, { shouldRemoveDiary: false });
+    await phone.switchDiary();
+    await signOut(await phone.signIn('maya@example.com'), { shouldRemoveDiary: false });
+    await phone.switchDiary();
+
+    expect(await listIntactTrees(await phone.signIn())).toEqual(['Ash', 'Oak']);
   });
 
   it('stays signed out when the server no longer knows the token', async () => {

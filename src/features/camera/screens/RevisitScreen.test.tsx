@@ -125,6 +125,15 @@ describe('a capture', () => {
     });
   });
 
+  it('keeps the whole 3:4 frame of the preview', async () => {
+    await openCamera();
+
+    await saveVisit('');
+
+    const { cover } = (await listVisitCovers(diary, treeId)).at(-1);
+    expect(cover).toMatchObject({ width: 30, height: 40 });
+  });
+
   it('leaves out an approximate location', async () => {
     diary.platform.location.emit({ ...SPOT, accuracyMeters: 3_000 });
     await openCamera();

@@ -150,6 +150,15 @@ it('refuses with less than 200 MB free', async () => {
   expect(getSavedPaths()).toEqual([]);
 });
 
+it('exports when 200 MB stay free beside the copies', async () => {
+  await createVisits(1);
+  diary.platform.fileSystem.freeByteCount = 200_100_000;
+
+  await exportToGallery(diary);
+
+  expect(getSavedPaths()).toHaveLength(1);
+});
+
 it('stops with the count of originals that cannot be downloaded', async () => {
   const { visits } = await createVisits(2);
   await diary.database.write((tx) =>

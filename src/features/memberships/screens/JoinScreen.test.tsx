@@ -94,6 +94,17 @@ it('says so too when the invite is revoked after the preview has loaded', async 
   expect(await screen.findByText('This invite is no longer valid.')).toBeOnTheScreen();
 });
 
+it('names the limit when the tree is full', async () => {
+  api.routes['post /invites/token-1/accept'] = () => {
+    throw new FakeApiError(409, 'member_limit_reached');
+  };
+  await renderApp(diary.platform, '/join/token-1');
+
+  await pressButton('Join this tree');
+
+  expect(await screen.findByText(/already has 100 people/)).toBeOnTheScreen();
+});
+
 it('loads the preview when the connection returns', async () => {
   api.routes['get /invites/token-1'] = () => {
     throw new FakeApiError(503, 'service_unavailable');

@@ -13,6 +13,7 @@ import {
   writeTemporaryFile,
 } from '@test/photoFixtures';
 
+import { readPhotoSource } from './readPhotoSource';
 import { storePhoto } from './storePhoto';
 
 const FILE_TIME_MS = Date.parse('2020-10-18T12:00:00Z');
@@ -30,11 +31,11 @@ function computeHash(bytes: Uint8Array) {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-function buildJpegWithStatedSize(sidePx: number) {
+function buildJpegWithStatedSize(width: number, height = width) {
   const jpeg = Buffer.from(readFixture('IMG-20201018-WA0007.jpg'));
   const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-  jpeg.writeUInt16BE(sidePx, frameOffset + 5);
-  jpeg.writeUInt16BE(sidePx, frameOffset + 7);
+  jpeg.writeUInt16BE(height, frameOffset + 5);
+  jpeg.writeUInt16BE(width, frameOffset + 7);
   return jpeg;
 }
 
@@ -114,6 +115,33 @@ it('names the limit for a file over 50 MB', async () => {
   await expect(storeFile(await createTestDiary(), filePath)).rejects.toThrow('larger than 50 MB');
 });
 
+it('stores a file of exactly 50 MB', async () => {
+  const diary = await createTestDiary();
+  const filePath = writeTemporaryFile('large.jpg', readFixture('no-offset.jpg'));
+  fs.truncateSync(filePath, 50_000_000);
+
+  const { file } = await storeFile(diary, filePath);
+
+  expect(await diary.files.getByteCount(file.localPath)).toBe(50_000_000);
+});
+
+it('reads a photo of exactly 250 megapixels', async () => {
+  const { platform } = await createTestDiary();
+  const uri = toFileUri(writeTemporaryFile('wide.jpg', buildJpegWithStatedSize(20_000, 12_500)));
+
+  const { pixelCount } = await readPhotoSource(platform, { uri, fileTimeMs: null });
+
+  expect(pixelCount).toBe(250_000_000);
+});
+
+it('names the limit for a photo over 250 megapixels', async () => {
+  const filePath = writeTemporaryFile('wide.jpg', buildJpegWithStatedSize(20_000, 12_501));
+
+  await expect(storeFile(await createTestDiary(), filePath)).rejects.toThrow(
+    'more than 250 megapixels',
+  );
+});
+
 it('reports a missing file as unavailable', async () => {
   const result = storeFile(await createTestDiary(), getFixturePath('missing.jpg'));
 
@@ -159,14 +187,16 @@ it('decodes 64-megapixel photos one at a time', async () => {
   expect(await getPeakDecodeCount(filePath)).toBe(1);
 });
 
-it('finds a photo after the document directory has moved', async () => {
+it('finds a photo after the document directory has moved and the cache was cleared', async () => {
   const { diary, file } = await storeFixture('south-west.jpg');
   const documents = `${diary.platform.directory}/documents`;
 
   fs.renameSync(`${documents}/diaries/guest`, `${documents}/moved`);
+  await diary.platform.fileSystem.cacheStore.delete('');
 
   const movedFiles = diary.platform.fileSystem.getDocumentStore('moved');
   expect(await movedFiles.readBytes(file.localPath)).toEqual(readFixture('south-west.jpg'));
+  expect(await movedFiles.getByteCount(file.thumbnailPath)).toBeGreaterThan(0);
 });
 
 it('refuses a photo whose conversion exceeds the limit, because it could not be backed up', async () => {

@@ -101,6 +101,8 @@ it('completes a first pull that was interrupted', async () => {
 
   expect(await newPhone.readVisits()).toHaveLength(1_200);
   expect(await newPhone.readPhotos()).toHaveLength(1_200);
+  await syncRecords(oldPhone);
+  expect((await oldPhone.readVisits()).filter(({ deletedAt }) => !deletedAt)).toHaveLength(1_200);
 });
 
 it("undoes a keeper's rename and keeps its text for the keeper", async () => {

@@ -84,9 +84,10 @@ it('stores one copy when the app was killed after the server had the file', asyn
   expect(await server.listFiles()).toEqual(storedFiles);
 });
 
-it('uploads after the system has moved the document directory', async () => {
+it('uploads after the system has moved the document directory and cleared the cache', async () => {
   const { device } = await createPushedPhotos(1);
   await device.diary.database.close();
+  await device.platform.fileSystem.cacheStore.delete('');
   const movedDirectory = `${device.platform.directory}-moved`;
   renameSync(device.platform.directory, movedDirectory);
   const diary = await createTestDiary(createFakePlatform({}, movedDirectory), device.account.id);

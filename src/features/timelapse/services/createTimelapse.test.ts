@@ -69,6 +69,15 @@ it('refuses to start with less than 200 MB free', async () => {
   await expect(createTimelapse(diary, request)).rejects.toThrow('less than 200 MB');
 });
 
+it('starts with exactly 200 MB free', async () => {
+  const { diary, request, platform } = await createTree();
+  platform.fileSystem.getFreeByteCount = async () => 200_000_000;
+
+  await createTimelapse(diary, request);
+
+  expect(platform.videoEncoder.videos).toHaveLength(1);
+});
+
 it('names a photo that cannot be read', async () => {
   const { diary, request, visits } = await createTree();
   await diary.files.writeBytes(`photos/${visits[0].photoId}.jpg`, new Uint8Array([1, 2, 3]));
