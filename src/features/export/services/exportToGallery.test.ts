@@ -141,11 +141,11 @@ it('stops after the current photo when cancelled', async () => {
   expect(result).toEqual({ savedCount: 2, skippedCount: 0, isCancelled: true });
 });
 
-it('refuses with less than 200 MB free', async () => {
+it('refuses with less than 200 MB free, and names the room for the copies too', async () => {
   await createVisits(1);
   diary.platform.fileSystem.freeByteCount = 199_999_999;
 
-  await expect(exportToGallery(diary)).rejects.toThrow('needs 200 MB free');
+  await expect(exportToGallery(diary)).rejects.toThrow('needs 201 MB free');
 
   expect(getSavedPaths()).toEqual([]);
 });

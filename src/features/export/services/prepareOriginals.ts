@@ -33,16 +33,16 @@ export async function prepareOriginals(
   diary: Diary,
   { treeId, canSkipMissing = false, signal, onProgress }: OriginalsOptions,
 ): Promise<Originals> {
-  await requireFreeSpace(diary, 0);
-  const { isInterrupted } = await downloadMissingOriginals(
-    diary,
-    await listExportedPhotos(diary, treeId),
-    {
-      signal,
-      onProgress: (doneCount, totalCount) =>
-        onProgress?.({ step: 'downloading', doneCount, totalCount }),
-    },
-  );
+  const photos = await listExportedPhotos(diary, treeId);
+  // The full requirement is known only after the downloads, which need some room themselves.
+  if (photos.some(({ localPath }) => localPath === null)) {
+    await requireFreeSpace(diary, 0);
+  }
+  const { isInterrupted } = await downloadMissingOriginals(diary, photos, {
+    signal,
+    onProgress: (doneCount, totalCount) =>
+      onProgress?.({ step: 'downloading', doneCount, totalCount }),
+  });
   throwIfCancelled(signal);
 
   const originals: Originals = { photos: [], missingCount: 0 };
