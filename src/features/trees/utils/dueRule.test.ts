@@ -9,7 +9,8 @@ it('never falls due without an interval', () => {
 });
 
 it.each([
-  ['2027-01-10T11:59:59', 'notDue'],
+  ['2027-01-09T23:59:59', 'notDue'],
+  ['2027-01-10T11:59:59', 'laterToday'],
   ['2027-01-10T12:00:00', 'dueToday'],
   ['2027-01-11T00:00:00', 'overdue'],
 ])('at %s local time a tree due at noon on 10 January is %s', (now, expectedStatus) => {

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 
-export type DueStatus = 'notDue' | 'dueToday' | 'overdue';
+/** A `laterToday` tree is not due yet, but its 10:00 alert may have arrived. */
+export type DueStatus = 'notDue' | 'laterToday' | 'dueToday' | 'overdue';
 
 /** A tree is due from `lastVisitAt + reminderDays` on. Returns `null` if it never falls due. */
 export function getDueAt(reminderDays: number | null, lastVisitAt: string | null): Date | null {
@@ -12,8 +13,11 @@ export function getDueAt(reminderDays: number | null, lastVisitAt: string | null
 }
 
 export function getDueStatus(dueAt: Date | null, now: Date): DueStatus {
-  if (dueAt === null || now < dueAt) {
+  if (dueAt === null) {
     return 'notDue';
+  }
+  if (now < dueAt) {
+    return isSameDay(dueAt, now) ? 'laterToday' : 'notDue';
   }
   return isSameDay(dueAt, now) ? 'dueToday' : 'overdue';
 }

@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from '../../utils/formatNumber';
 
 export const treeStrings = {
-  due: { dueToday: 'Due today', overdue: 'Due' },
+  due: { laterToday: 'Due later today', dueToday: 'Due today', overdue: 'Due' },
   noVisits: 'No visits yet',
   list: {
     title: 'Trees',
