@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDiary, createTestTree, createTestVisit, type TestDiary } from '@test/factories';
 import { renderApp } from '@test/renderApp';
@@ -92,4 +92,15 @@ it('opens the route of the tap that launched the app', async () => {
   await renderApp(diary.platform, '/trees');
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+it('opens no second page when the tapped alert’s tree is already open', async () => {
+  await renderApp(diary.platform, '/trees');
+  await pressButton(/^Old oak/);
+  await screen.findByRole('button', { name: /Reminders/ });
+
+  act(() => diary.platform.notifier.tap(`/tree/${treeId}`));
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Trees' })).toBeOnTheScreen();
 });

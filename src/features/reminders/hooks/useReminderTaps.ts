@@ -6,5 +6,5 @@ import { usePlatform } from '@/lib/platform/hooks';
 /** Opens the route of a tapped alert. Call it once the navigator is mounted. */
 export function useReminderTaps(): void {
   const { notifier } = usePlatform();
-  useEffect(() => notifier.subscribeToTaps((path) => router.push(path as Href)), [notifier]);
+  useEffect(() => notifier.subscribeToTaps((path) => router.navigate(path as Href)), [notifier]);
 }
