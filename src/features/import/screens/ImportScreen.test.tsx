@@ -130,12 +130,12 @@ it('does not count the photos without a place as a tree', async () => {
 
 it('stays on the photos without a place while some are left to sort', async () => {
   await importWholeLibrary(await createDiaryWithLibrary([0, null, null]));
-  await press('Add 3 photos');
-  await press(/^Split or move photos/);
+  await pressButton('Add 3 photos');
+  await pressButton(/^Split or move photos/);
 
-  await press(/^1\.jpg/, 'checkbox');
-  await press('Move');
-  await press(/^Tree near Bath/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^1\.jpg/ }));
+  await pressButton('Move');
+  await pressButton(/^Tree near Bath/);
 
   expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
 });
@@ -143,10 +143,10 @@ it('stays on the photos without a place while some are left to sort', async () =
 it('offers every tree of a large import as a destination', async () => {
   const distancesMeters = Array.from({ length: 10 }, (_, index) => index * 100);
   await importWholeLibrary(await createDiaryWithLibrary([...distancesMeters, null]));
-  await press('Add 11 photos');
-  await press('Send to another tree');
+  await pressButton('Add 11 photos');
+  await pressButton('Send to another tree');
 
-  await press('Show more trees');
+  await pressButton('Show more trees');
 
   expect(await screen.findAllByRole('button', { name: /^Tree near Bath/ })).toHaveLength(10);
 });
@@ -154,7 +154,7 @@ it('offers every tree of a large import as a destination', async () => {
 it('refuses to select 2,001 photos, and names the limit', async () => {
   await renderApp((await createDiaryWithLargeLibrary(2_001)).platform, '/import');
 
-  await press('Select all in June 2026');
+  await pressButton('Select all in June 2026');
 
   expect(await screen.findByText(/^One import takes up to 2,000 photos/)).toBeOnTheScreen();
 });
@@ -162,7 +162,7 @@ it('refuses to select 2,001 photos, and names the limit', async () => {
 it('selects 2,000 photos', async () => {
   await renderApp((await createDiaryWithLargeLibrary(2_000)).platform, '/import');
 
-  await press('All 2,000 photos', 'checkbox');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'All 2,000 photos' }));
 
   expect(await screen.findByText('Continue with 2,000 photos')).toBeOnTheScreen();
 });
