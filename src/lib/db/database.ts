@@ -13,6 +13,9 @@ const SETTINGS_SCRIPT = `
   PRAGMA cache_size = -16000;
   -- A statement that writes many rows otherwise copies each page that it changes to a file.
   PRAGMA temp_store = MEMORY;
+  -- A large sync changes the default 1,000 pages in each commit, and would checkpoint after each.
+  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA journal_size_limit = 4000000;
 `;
 
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
