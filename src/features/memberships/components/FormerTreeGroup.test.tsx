@@ -23,7 +23,7 @@ function findSwitch(name: RegExp) {
 it("hides a former keeper's visits from the public", async () => {
   const { membership } = await openAccount('Old oak');
 
-  await fireEvent(await findSwitch(/Hide my visits to “Old oak”/), 'valueChange', true);
+  fireEvent(await findSwitch(/Hide my visits to “Old oak”/), 'valueChange', true);
 
   await waitFor(() => expect(membership.isHiddenFromPublic).toBe(true));
 });
@@ -40,8 +40,8 @@ it('shows the earlier choice when the change fails', async () => {
     throw new FakeApiError(503, 'service_unavailable');
   };
 
-  await fireEvent(await findSwitch(/Old oak/), 'valueChange', true);
+  fireEvent(await findSwitch(/Old oak/), 'valueChange', true);
 
   await screen.findByText(apiStrings.serverFailure);
-  await waitFor(async () => expect(await findSwitch(/Old oak/)).not.toBeChecked());
+  await waitFor(() => expect(screen.getByRole('switch', { name: /Old oak/ })).not.toBeChecked());
 });
