@@ -82,6 +82,7 @@ test('long name, one visit, no visits', async ({ openPhone }) => {
   await captureScreen(page, 'list-long-name');
 
   await clickButton(phone, /^The enormous/);
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
   await captureScreen(page, 'page-long-name');
   await clickButton(phone, 'Compare');
   await captureScreen(page, 'page-needs-visits');
@@ -162,5 +163,6 @@ test('landscape photo, estimated date, several photos in a visit', async ({ open
   await captureScreen(page, 'page-collage');
 
   await clickButton(phone, 'Open photo from 14 June 2025');
+  await expect(page.getByText('1 of 5')).toBeVisible();
   await captureScreen(page, 'viewer-landscape');
 });

@@ -7,7 +7,9 @@ const MAX_WORD_LENGTH = 16;
 
 /** Returns the largest font scale at which each word of the serif `text` fits `lineWidth`. */
 export function getFittingFontScale(text: string, fontSize: number, lineWidth: number): number {
-  const longestWordLength = Math.max(...text.split(/[\s-]/).map((word) => word.length));
+  // A line may break after a hyphen.
+  const words = text.replaceAll('-', '- ').split(/\s/);
+  const longestWordLength = Math.max(...words.map((word) => word.length));
   if (longestWordLength > MAX_WORD_LENGTH) {
     return MAX_FONT_SCALE;
   }

@@ -13,6 +13,7 @@ const FORMAT_OPTIONS = {
   monthYear: { month: 'long', year: 'numeric' },
   /** Jan 2025 */
   monthYearShort: { month: 'short', year: 'numeric' },
+  year: { year: 'numeric' },
   month: { month: 'long' },
   monthShort: { month: 'short' },
   monthNarrow: { month: 'narrow' },
@@ -55,4 +56,9 @@ export function formatMonth(
   style: 'month' | 'monthShort' | 'monthNarrow' = 'month',
 ): string {
   return getFormatter(style).format(Date.UTC(2000, month - 1, 15));
+}
+
+/** Returns the day and month, and the year on a second line, to label a thumbnail. */
+export function formatStackedDate(localTime: string): string {
+  return `${formatLocalDate(localTime, 'dayMonth')}\n${formatLocalDate(localTime, 'year')}`;
 }

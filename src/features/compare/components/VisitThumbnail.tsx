@@ -6,14 +6,14 @@ import { Text, Touchable } from '@/shared/components';
 import { compareStrings as strings } from '@/shared/constants/strings/compare';
 import { MAX_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { formatLocalDate } from '@/shared/utils/formatDate';
+import { formatLocalDate, formatStackedDate } from '@/shared/utils/formatDate';
 
 import type { ComparableVisit, PairSide } from '../utils/visitPair';
 
 const PHOTO_SIZE = 60;
 const MIN_ITEM_WIDTH = 72;
 /** The width of the longest label at 100% text. */
-const LABEL_WIDTH = 60;
+const LABEL_WIDTH = 50;
 
 export function useThumbnailWidth(): number {
   const { fontScale } = useWindowDimensions();
@@ -47,10 +47,10 @@ export function VisitThumbnail({ visitCover, side, onPress }: VisitThumbnailProp
       <Text
         variant="small"
         color={side ? 'text' : 'textSecondary'}
-        numberOfLines={1}
+        align="center"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {side ? strings.sides[side] : formatLocalDate(takenAtLocal, 'monthYearShort')}
+        {side ? strings.sides[side] : formatStackedDate(takenAtLocal)}
       </Text>
     </Touchable>
   );

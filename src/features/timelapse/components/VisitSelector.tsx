@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '@/shared/components';
 import { timelapseStrings as strings } from '@/shared/constants/strings/timelapse';
 import { MAX_FONT_SCALE, opacities, radii, spacing } from '@/shared/constants/theme';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { formatLocalDate } from '@/shared/utils/formatDate';
+import { formatLocalDate, formatStackedDate } from '@/shared/utils/formatDate';
 
 const TILE_SIDE = 66;
 const MARK_SIDE = 22;
@@ -61,10 +61,11 @@ export function VisitSelector({
         </View>
         <Text
           variant="small"
+          align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           color={isChosen ? 'text' : 'textSecondary'}
         >
-          {formatLocalDate(visit.takenAtLocal, 'monthYearShort')}
+          {formatStackedDate(visit.takenAtLocal)}
         </Text>
       </Touchable>
     );

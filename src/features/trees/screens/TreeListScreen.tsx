@@ -64,12 +64,12 @@ export function TreeListScreen({
         title={strings.title}
         subtitle={isEmpty ? undefined : subtitle}
         trailing={
-          !isEmpty && (
-            <>
-              {headerActions}
+          <>
+            {headerActions}
+            {!isEmpty && (
               <IconButton icon={Plus} label={strings.add} variant="primary" onPress={openAddTree} />
-            </>
-          )
+            )}
+          </>
         }
       />
       {banner}

@@ -11,7 +11,7 @@ import { getSeason } from '@/shared/utils/seasons';
 
 import type { YearReview } from '../services/yearReview';
 
-const BAR_WIDTH = 18;
+const BAR_WIDTH = 16;
 const BAR_RADIUS = 6;
 const MAX_BAR_HEIGHT = 66;
 const MIN_BAR_HEIGHT = 10;
