@@ -21,8 +21,11 @@ export function selectCandidates(
       ({ transform }) =>
         getCornerDistance(transform, candidate.transform, size) < DUPLICATE_DISTANCE_PX,
     );
-    if (!isDuplicate && selected.length < maxCount) {
+    if (!isDuplicate) {
       selected.push(candidate);
+    }
+    if (selected.length === maxCount) {
+      break;
     }
   }
   return selected;

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { readGrayscale } from '@test/fakes/fakeMedia';
 import { paintScene, type SceneOptions } from '@test/generatedScenes';
 
@@ -34,6 +36,42 @@ it('matches a scene in which snow reverses the contrast of half the edges', asyn
   const errorPx = await measureErrorPx({ offset: OFFSET, season: 'winter' });
 
   expect(errorPx).toBeLessThan(2);
+});
+
+it.each([
+  ['blurred', (photo) => photo.blur(4)],
+  ['low-contrast', (photo) => photo.linear(0.08, 160)],
+])('matches a %s photo', async (_, degrade) => {
+  const jpeg = await degrade(sharp(paintScene({ offset: OFFSET }))).toBuffer();
+
+  const alignment = estimateAlignment(
+    await paintGrayscale({}),
+    await readGrayscale(jpeg, PORTRAIT),
+  );
+
+  expect(getCornerDistance(alignment, resizeTransform(OFFSET, 384), PORTRAIT)).toBeLessThan(2);
+});
+
+it('matches a scene that fills only one corner of a plain sky', async () => {
+  const paintCorner = async (options: SceneOptions) => {
+    const image = await paintGrayscale(options);
+    const isInCorner = (index: number) => index % 384 < 160 && index > 384 * 320;
+    return {
+      ...image,
+      pixels: image.pixels.map((value, index) => (isInCorner(index) ? value : 160)),
+    };
+  };
+  const offset = { scale: 1.04, rotationDeg: 2, translateX: 0.03, translateY: -0.02 };
+
+  const alignment = estimateAlignment(await paintCorner({}), await paintCorner({ offset }));
+
+  expect(getCornerDistance(alignment, resizeTransform(offset, 384), PORTRAIT)).toBeLessThan(2);
+});
+
+it('returns null for the mirror image of a scene', async () => {
+  const mirrored = await readGrayscale(await sharp(paintScene()).flop().toBuffer(), PORTRAIT);
+
+  expect(estimateAlignment(await paintGrayscale({}), mirrored)).toBeNull();
 });
 
 it('matches images with an odd height', async () => {

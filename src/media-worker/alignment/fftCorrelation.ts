@@ -52,20 +52,26 @@ export function computeSpectra(fft: FFT, features: Raster): FeatureSpectra {
   };
 }
 
-/** Adds conj(reference) · moving, from index `start` on, to `sum`. */
-function addCrossSpectrum(
-  sum: Float64Array,
-  reference: Float64Array,
-  moving: Float64Array,
+/** Fills `line` with conj(reference) · moving from index `start` on, summed over both maps. */
+function computeCrossSpectrum(
+  line: Float64Array,
+  { gradient: referenceGradient, doubledAngle: referenceDoubled }: FeatureSpectra,
+  { gradient: movingGradient, doubledAngle: movingDoubled }: FeatureSpectra,
   start: number,
 ): void {
-  for (let index = 0; index < sum.length; index += 2) {
-    const referenceReal = reference[start + index]!;
-    const referenceImag = reference[start + index + 1]!;
-    const movingReal = moving[start + index]!;
-    const movingImag = moving[start + index + 1]!;
-    sum[index]! += referenceReal * movingReal + referenceImag * movingImag;
-    sum[index + 1]! += referenceReal * movingImag - referenceImag * movingReal;
+  for (let index = 0; index < line.length; index += 2) {
+    const real = start + index;
+    const imag = real + 1;
+    line[index] =
+      referenceGradient[real]! * movingGradient[real]! +
+      referenceGradient[imag]! * movingGradient[imag]! +
+      referenceDoubled[real]! * movingDoubled[real]! +
+      referenceDoubled[imag]! * movingDoubled[imag]!;
+    line[index + 1] =
+      referenceGradient[real]! * movingGradient[imag]! -
+      referenceGradient[imag]! * movingGradient[real]! +
+      referenceDoubled[real]! * movingDoubled[imag]! -
+      referenceDoubled[imag]! * movingDoubled[real]!;
   }
 }
 
@@ -84,9 +90,7 @@ export function correlateSpectra(
   const output = new Float64Array(2 * size);
   const rows = new Float64Array(2 * size * (2 * radius + 1));
   for (let x = 0; x < size; x++) {
-    input.fill(0);
-    addCrossSpectrum(input, reference.gradient, moving.gradient, 2 * x * size);
-    addCrossSpectrum(input, reference.doubledAngle, moving.doubledAngle, 2 * x * size);
+    computeCrossSpectrum(input, reference, moving, 2 * x * size);
     fft.transform(output, input);
     for (let y = -radius; y <= radius; y++) {
       const source = 2 * (y < 0 ? y + size : y);

@@ -2,11 +2,10 @@ import { composeTransforms, IDENTITY, invertTransform } from '../../shared/utils
 import type { Candidate } from './candidates';
 import { type FeaturePair, warpFeatures } from './features';
 import { computeSpectra, correlateSpectra, createFft } from './fftCorrelation';
-import { findPeak, type ShiftScore, type ShiftSurface } from './shiftSurface';
+import { findPeaks } from './shiftSurface';
 
 /** As a fraction of the long side. */
 const MAX_SHIFT = 0.25;
-const PEAK_RADIUS_PX = 2;
 /** People aim for the same shot, so a match at the limit of one parameter loses this share. */
 const LIMIT_PENALTY = 0.06;
 
@@ -14,15 +13,12 @@ const LIMIT_PENALTY = 0.06;
 export interface SearchGrid {
   scale: { step: number; stepCount: number };
   rotationDeg: { step: number; stepCount: number };
+  /** The shifts to keep for each scale and rotation. */
+  peakCount: number;
 }
 
 function listSteps(stepCount: number): number[] {
   return Array.from({ length: 2 * stepCount + 1 }, (_, index) => index - stepCount);
-}
-
-function findTwoPeaks(surface: ShiftSurface): ShiftScore[] {
-  const best = findPeak(surface);
-  return [best, findPeak(surface, (x, y) => Math.hypot(x - best.x, y - best.y) > PEAK_RADIUS_PX)];
 }
 
 /** Each of `offsets` is a parameter as a fraction of its limit. */
@@ -30,7 +26,7 @@ function getPriorWeight(offsets: number[]): number {
   return 1 - LIMIT_PENALTY * Math.hypot(...offsets) ** 2;
 }
 
-/** Returns the two best shifts for each scale and rotation of `grid`. */
+/** Returns the best shifts for each scale and rotation of `grid`. */
 export function searchGrid({ reference, moving }: FeaturePair, grid: SearchGrid): Candidate[] {
   const maxShiftPx = Math.round(MAX_SHIFT * Math.max(reference.width, reference.height));
   const fft = createFft(reference);
@@ -46,8 +42,8 @@ export function searchGrid({ reference, moving }: FeaturePair, grid: SearchGrid)
     const scaleOffset = step / grid.scale.stepCount;
     const movingSpectra = computeSpectra(fft, warpFeatures(moving, scaling));
     return rotations.flatMap(({ rotation, spectra, rotationOffset }) => {
-      const peaks = findTwoPeaks(correlateSpectra(fft, spectra, movingSpectra, maxShiftPx));
-      return peaks.map(({ x, y, score }) => ({
+      const surface = correlateSpectra(fft, spectra, movingSpectra, maxShiftPx);
+      return findPeaks(surface, grid.peakCount).map(({ x, y, score }) => ({
         transform: composeTransforms(rotation, { ...scaling, translateX: x, translateY: y }),
         score:
           score * getPriorWeight([x / maxShiftPx, y / maxShiftPx, rotationOffset, scaleOffset]),

@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE } from '../../shared/constants/units';
 import {
   composeTransforms,
   IDENTITY,
+  invertTransform,
   type Point,
   type Similarity,
   transformPoint,
@@ -16,7 +17,6 @@ import {
 } from './shiftSurface';
 
 const BLOCKS_PER_LONG_SIDE = 8;
-const BLOCK_SHIFT_RADIUS_PX = 3;
 const SEARCH_STEPS_PX = [1.5, 0.75, 0.35, 0.15];
 
 interface Bounds {
@@ -55,7 +55,7 @@ function correlateBlock({ reference, moving }: FeaturePair, bounds: Bounds, shif
   return sum;
 }
 
-function correlateBlocks(pair: FeaturePair): Block[] {
+function correlateBlocks(pair: FeaturePair, maxShiftPx: number): Block[] {
   const { width, height } = pair.reference;
   const side = Math.ceil(Math.max(width, height) / BLOCKS_PER_LONG_SIDE);
   const blocks: Block[] = [];
@@ -63,7 +63,7 @@ function correlateBlocks(pair: FeaturePair): Block[] {
     for (let left = 0; left < width; left += side) {
       const right = Math.min(width, left + side);
       const bottom = Math.min(height, top + side);
-      const surface = createShiftSurface(BLOCK_SHIFT_RADIUS_PX);
+      const surface = createShiftSurface(maxShiftPx);
       forEachShift(surface, (x, y, index) => {
         surface.scores[index] = correlateBlock(pair, { left, top, right, bottom }, { x, y });
       });
@@ -84,24 +84,46 @@ function scoreCorrection(blocks: Block[], correction: Similarity): Candidate {
   return { transform: correction, score };
 }
 
-/** Returns the eight changes of one parameter that move a point at `radiusPx` by `stepPx`. */
-function listSteps(stepPx: number, radiusPx: number): Similarity[] {
-  return [stepPx, -stepPx].flatMap((distancePx) => [
-    { ...IDENTITY, translateX: distancePx },
-    { ...IDENTITY, translateY: distancePx },
-    { ...IDENTITY, scale: 1 + distancePx / radiusPx },
-    { ...IDENTITY, rotationDeg: distancePx / radiusPx / RADIANS_PER_DEGREE },
-  ]);
+/** Returns the centre of the blocks that match, such as the foot of a lone tree against the sky. */
+function findPivot(blocks: Block[]): Point {
+  const sum = { x: 0, y: 0, weight: Number.EPSILON };
+  for (const { center, surface } of blocks) {
+    const weight = Math.max(0, interpolateScore(surface, 0, 0)) ** 2;
+    sum.x += weight * center.x;
+    sum.y += weight * center.y;
+    sum.weight += weight;
+  }
+  return { x: sum.x / sum.weight, y: sum.y / sum.weight };
+}
+
+/**
+ * Returns the eight changes of one parameter that move a point at `radiusPx` by `stepPx`. They
+ * scale and rotate about `pivot`, so that what matches already stays where it is.
+ */
+function listSteps(stepPx: number, radiusPx: number, pivot: Point): Similarity[] {
+  const fromPivot = { ...IDENTITY, translateX: pivot.x, translateY: pivot.y };
+  return [stepPx, -stepPx]
+    .flatMap((distancePx) => [
+      { ...IDENTITY, translateX: distancePx },
+      { ...IDENTITY, translateY: distancePx },
+      { ...IDENTITY, scale: 1 + distancePx / radiusPx },
+      { ...IDENTITY, rotationDeg: distancePx / radiusPx / RADIANS_PER_DEGREE },
+    ])
+    .map((step) =>
+      composeTransforms(fromPivot, composeTransforms(step, invertTransform(fromPivot))),
+    );
 }
 
 /** A pattern search: takes the best step until none improves the score, then shrinks the steps. */
 function searchCorrection(blocks: Block[], radiusPx: number): Candidate {
+  const pivot = findPivot(blocks);
   let best = scoreCorrection(blocks, IDENTITY);
   for (const stepPx of SEARCH_STEPS_PX) {
+    const steps = listSteps(stepPx, radiusPx, pivot);
     let start: Candidate;
     do {
       start = best;
-      for (const step of listSteps(stepPx, radiusPx)) {
+      for (const step of steps) {
         const neighbor = scoreCorrection(blocks, composeTransforms(step, start.transform));
         best = neighbor.score > best.score ? neighbor : best;
       }
@@ -110,12 +132,16 @@ function searchCorrection(blocks: Block[], radiusPx: number): Candidate {
   return best;
 }
 
-/** Improves a `transform` whose error is at most a few pixels, to a fraction of a pixel. */
+/** Improves a `transform` whose error is below `maxErrorPx`, to a fraction of a pixel. */
 export function refineTransform(
   { reference, moving }: FeaturePair,
   transform: Similarity,
+  maxErrorPx: number,
 ): Candidate {
-  const blocks = correlateBlocks({ reference, moving: warpFeatures(moving, transform) });
+  const blocks = correlateBlocks(
+    { reference, moving: warpFeatures(moving, transform) },
+    maxErrorPx,
+  );
   const correction = searchCorrection(blocks, Math.max(reference.width, reference.height) / 2);
   return { transform: composeTransforms(correction.transform, transform), score: correction.score };
 }

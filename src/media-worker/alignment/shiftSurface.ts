@@ -31,19 +31,35 @@ export function forEachShift(
   }
 }
 
-/** Returns the best shift among those that `isAllowed` accepts. */
-export function findPeak(
-  surface: ShiftSurface,
-  isAllowed: (x: number, y: number) => boolean = () => true,
-): ShiftScore {
-  let peak = { x: 0, y: 0, score: -Infinity };
-  forEachShift(surface, (x, y, index) => {
-    const score = surface.scores[index]!;
-    if (score > peak.score && isAllowed(x, y)) {
-      peak = { x, y, score };
+function isLocalMaximum(surface: ShiftSurface, { x, y, score }: ShiftScore): boolean {
+  const { radius, scores } = surface;
+  for (let row = Math.max(-radius, y - 1); row <= Math.min(radius, y + 1); row++) {
+    for (let column = Math.max(-radius, x - 1); column <= Math.min(radius, x + 1); column++) {
+      if (scores[getScoreIndex(surface, column, row)]! > score) {
+        return false;
+      }
     }
-  });
-  return peak;
+  }
+  return true;
+}
+
+/** Returns the `maxCount` highest local maxima, best first. */
+export function findPeaks(surface: ShiftSurface, maxCount: number): ShiftScore[] {
+  const { radius, scores } = surface;
+  const peaks: ShiftScore[] = [];
+  let minScore = -Infinity;
+  let index = 0;
+  for (let y = -radius; y <= radius; y++) {
+    for (let x = -radius; x <= radius; x++) {
+      const score = scores[index++]!;
+      if (score > minScore && isLocalMaximum(surface, { x, y, score })) {
+        peaks.push({ x, y, score });
+        peaks.sort((first, second) => second.score - first.score).splice(maxCount);
+        minScore = peaks[maxCount - 1]?.score ?? -Infinity;
+      }
+    }
+  }
+  return peaks;
 }
 
 /** The Catmull-Rom spline between `b` and `c`. A linear one could peak only at whole pixels. */
