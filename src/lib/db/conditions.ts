@@ -39,12 +39,7 @@ export const isLastVisit: SQL = sql`${visits.id} = (select id from visits as las
   where last_visit.treeId = ${trees.id} and last_visit.deletedAt is null
   order by last_visit.takenAt desc, last_visit.id desc limit 1)`;
 
-/** A subquery for the id of the visit's cover photo. */
-export function selectCoverPhotoId(visitId: SQLWrapper | string): SQL<string | null> {
-  return sql`(select id from photos as cover
-    where cover.visitId = ${visitId} and cover.deletedAt is null
-    order by cover.sortIndex limit 1)`;
-}
-
 /** Joins each row of `visits` to its cover photo. */
-export const isCoverPhoto: SQL = eq(photos.id, selectCoverPhotoId(visits.id));
+export const isCoverPhoto: SQL = sql`${photos.id} = (select id from photos as cover
+  where cover.visitId = ${visits.id} and cover.deletedAt is null
+  order by cover.sortIndex limit 1)`;
