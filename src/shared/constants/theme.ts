@@ -130,7 +130,7 @@ export const durationsMs = { short: 150, medium: 250 } as const;
 /** Values for the `boxShadow` style. */
 export const shadows = {
   /** The pale ring outlines a control on the dark map, where a shadow does not show. */
-  floating: '0 4px 14px rgba(20, 25, 21, 0.14), 0 0 0 1px rgba(236, 239, 230, 0.1)',
+  floating: '0 4px 14px rgba(20, 25, 21, 0.14), 0 0 0 1px rgba(236, 239, 230, 0.18)',
   pin: '0 2px 6px rgba(20, 25, 21, 0.28)',
 } as const;
 
