@@ -52,6 +52,12 @@ const reactImports = {
   message: "Services and utils load without React. Import another feature's core.ts.",
 };
 
+const stringOutsideText = {
+  selector:
+    "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'React Native accepts a string only inside <Text>.',
+};
+
 function forbidLayers(...layers) {
   return {
     regex: `^@/(${layers.join('|')})(/|$)`,
@@ -115,7 +121,10 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/media-worker/**', ...TEST_FILES],
-    rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer'] },
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer'],
+      'no-restricted-syntax': ['error', stringOutsideText],
+    },
   },
   restrictImports(['src/**'], []),
   restrictImports(['src/shared/**'], [forbidLayers('app', 'shell', 'features', 'lib')]),

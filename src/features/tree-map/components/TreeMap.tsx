@@ -93,7 +93,6 @@ export function TreeMap({ pins, renderBanner }: TreeMapProps): ReactElement {
         />
         {card && (
           <LargeTextScrollView style={styles.card}>
-            {' '}
             <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
               {card}
             </View>
