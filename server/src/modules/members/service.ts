@@ -127,7 +127,8 @@ export function setHiddenFromPublic(
     if (getTreeAccess(tree, userId).role === 'stranger') throw createTreeNotFoundError();
 
     await tx.update(memberships).set({ isHiddenFromPublic }).where(matchMember({ treeId, userId }));
-    feed.add(getMemberIds(tree), 'membership', formatMembershipId({ treeId, userId }));
+    // A former keeper's cursor needs this commit too, or their device misses a restore that undoes it.
+    feed.add([...getMemberIds(tree), userId], 'membership', formatMembershipId({ treeId, userId }));
   });
 }
 

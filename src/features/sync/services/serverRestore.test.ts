@@ -2,6 +2,7 @@ import { createTestVisit } from '@test/factories';
 import { createDevice, createSharedTree, createSyncedPair } from '@test/sync/devices';
 import { setUpRealServer } from '@test/sync/setUpRealServer';
 
+import { setFormerOptOut } from '@/features/memberships/services/formerMemberships';
 import {
   createInvite,
   listOpenInvites,
@@ -125,6 +126,25 @@ it('repeats the opt-out of a keeper who has left since', async () => {
   await keeper.api.request('put', '/trees/{treeId}/membership', { path: { treeId }, body });
   await keeper.sync();
   await server.removeMember(treeId, keeper.account.id);
+  await keeper.sync();
+  await server.restoreDatabase();
+
+  await keeper.sync();
+
+  expect((await fetchStory(owner, treeId)).visits).toEqual([]);
+});
+
+it('repeats an opt-out that a former keeper made after the backup', async () => {
+  const { owner, keeper, treeId } = await createSharedTree(server);
+  await owner.update('tree', treeId, { privacy: 'public' });
+  await owner.sync();
+  await createTestVisit(keeper.diary, treeId);
+  await keeper.sync();
+  await server.removeMember(treeId, keeper.account.id);
+  await keeper.sync();
+  await server.backUpDatabase();
+  keeper.activateSession();
+  await setFormerOptOut(keeper.diary, { treeId, isHiddenFromPublic: true });
   await keeper.sync();
   await server.restoreDatabase();
 
