@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '@/shared/constants/theme';
+import { useHasLargeText } from '@/shared/hooks/useHasLargeText';
 import type { Size } from '@/shared/types/size';
 
 export interface PhotoStageProps {
@@ -10,11 +11,12 @@ export interface PhotoStageProps {
 
 /** Takes the screen's free space, and centres content that is sized to it. */
 export function PhotoStage({ children }: PhotoStageProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [bounds, setBounds] = useState<Size | null>(null);
   return (
     <View
       testID="photo-stage"
-      style={styles.stage}
+      style={[styles.stage, hasLargeText && styles.scrollingStage]}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && layout.height > 0) {
           setBounds(layout);
@@ -27,7 +29,9 @@ export function PhotoStage({ children }: PhotoStageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, minHeight: sizes.minStageHeight },
+  stage: { flex: 1 },
+  // On a screen that does not scroll, a minimum would push the controls over each other.
+  scrollingStage: { minHeight: sizes.minStageHeight },
   content: {
     position: 'absolute',
     width: '100%',
