@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import {
   invites,
@@ -30,6 +30,10 @@ function getMemberUrl({ treeId, userId }: MemberKey): string {
   return `/trees/${treeId}/members/${userId}`;
 }
 
+function buildOptOutRequest(treeId: string): Restriction {
+  return { method: 'put', url: getMembershipUrl(treeId), body: { isHiddenFromPublic: true } };
+}
+
 async function addRestriction(tx: Transaction, restriction: Restriction): Promise<void> {
   await tx.insert(restrictions).values(restriction).onConflictDoNothing();
 }
@@ -55,8 +59,7 @@ export async function recordOptOuts(tx: Transaction, choices: OptOutChoice[]): P
   );
   for (const { treeId, isHiddenFromPublic } of choices) {
     if (isHiddenFromPublic) {
-      const url = getMembershipUrl(treeId);
-      await addRestriction(tx, { method: 'put', url, body: { isHiddenFromPublic } });
+      await addRestriction(tx, buildOptOutRequest(treeId));
     }
   }
 }
@@ -80,5 +83,17 @@ export async function requeueRestrictions(tx: Transaction, userId: string): Prom
   ];
   for (const request of requests) {
     await tx.insert(queuedRequests).values(request).onConflictDoNothing();
+  }
+}
+
+/** The server refuses the opt-out of a tree that it lacks, until its owner has pushed it again. */
+export async function requeueOwnerOptOuts(tx: Transaction, userId: string): Promise<void> {
+  const isOwnerOptOut = and(
+    eq(memberships.userId, userId),
+    eq(memberships.role, 'owner'),
+    eq(memberships.isHiddenFromPublic, true),
+  );
+  for (const { treeId } of await tx.select().from(memberships).where(isOwnerOptOut)) {
+    await tx.insert(queuedRequests).values(buildOptOutRequest(treeId)).onConflictDoNothing();
   }
 }

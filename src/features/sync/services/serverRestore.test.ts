@@ -1,4 +1,4 @@
-import { createTestVisit } from '@test/factories';
+import { createTestTree, createTestVisit } from '@test/factories';
 import { createDevice, createSharedTree, createSyncedPair } from '@test/sync/devices';
 import { setUpRealServer } from '@test/sync/setUpRealServer';
 
@@ -8,7 +8,7 @@ import {
   listOpenInvites,
   revokeInvite,
 } from '@/features/memberships/services/invites';
-import { removeMember } from '@/features/memberships/services/memberMutations';
+import { removeMember, setHiddenFromPublic } from '@/features/memberships/services/memberMutations';
 
 import { syncDiary } from './syncDiary';
 
@@ -149,6 +149,22 @@ it('repeats an opt-out that a former keeper made after the backup', async () => 
   await server.restoreDatabase();
 
   await keeper.sync();
+
+  expect((await fetchStory(owner, treeId)).visits).toEqual([]);
+});
+
+it("repeats the owner's opt-out for a tree that was created after the backup", async () => {
+  const owner = await createDevice(server, await server.createAccount());
+  await server.backUpDatabase();
+  const treeId = await createTestTree(owner.diary);
+  await owner.update('tree', treeId, { privacy: 'public' });
+  await owner.sync();
+  await setHiddenFromPublic(owner.diary, { treeId, isHiddenFromPublic: true });
+  await createTestVisit(owner.diary, treeId);
+  await owner.sync();
+  await server.restoreDatabase();
+
+  await owner.sync();
 
   expect((await fetchStory(owner, treeId)).visits).toEqual([]);
 });

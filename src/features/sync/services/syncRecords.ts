@@ -8,9 +8,9 @@ import { markTreesPending, markVisitsPending } from './pendingMarkers';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { sendQueuedRequests } from './queuedRequests';
-import { requeueRestrictions } from './restrictions';
+import { requeueOwnerOptOuts, requeueRestrictions } from './restrictions';
 import type { SyncContext } from './syncContext';
-import { writeSyncState } from './syncState';
+import { readSyncState, writeSyncState } from './syncState';
 
 /** The server was restored from a backup, so it may lack anything that it had acknowledged. */
 async function resetSyncState({ database, userId }: Diary): Promise<void> {
@@ -24,11 +24,25 @@ async function resetSyncState({ database, userId }: Diary): Promise<void> {
   });
 }
 
+/**
+ * The cursor is null from a reset until its first pull. A visit becomes public only with the upload
+ * of a photo, which comes later still.
+ */
+async function repeatOwnerOptOuts(context: SyncContext): Promise<void> {
+  const { database, userId } = context.diary;
+  const { cursor } = await readSyncState(database.read);
+  if (cursor === null) {
+    await database.write((tx) => requeueOwnerOptOuts(tx, userId));
+    await sendQueuedRequests(context);
+  }
+}
+
 async function exchangeRecords(context: SyncContext): Promise<void> {
   // It is never stored, so only a pull that follows every acknowledgement can skip an echo.
   const runId = context.diary.platform.crypto.createUuid();
   await sendQueuedRequests(context);
   await pushChanges(context, runId);
+  await repeatOwnerOptOuts(context);
   await pullChanges(context, runId);
 }
 
