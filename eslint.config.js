@@ -106,6 +106,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'no-empty': 'error',
+      'no-shadow': 'error',
       // tsc checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
