@@ -81,7 +81,12 @@ export function LibraryBrowser({
               action={{ label: strings.useSystemPicker, onPress: onOpenSystemPicker }}
             />
           ) : (
-            <PhotoGrid photos={photos} selection={selection} onToggle={handleToggle} />
+            <PhotoGrid
+              photos={photos}
+              isComplete={!query.hasNextPage}
+              selection={selection}
+              onToggle={handleToggle}
+            />
           )
         }
       </QueryBoundary>

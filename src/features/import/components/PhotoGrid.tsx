@@ -15,6 +15,8 @@ import { COLUMN_COUNT, PhotoRow } from './PhotoRow';
 
 interface PhotoGridProps {
   photos: LibraryPhoto[];
+  /** `false` while more photos are being listed, when selecting "all" would miss some. */
+  isComplete: boolean;
   selection: Selection;
   onToggle: (photos: LibraryPhoto[]) => void;
 }
@@ -22,6 +24,7 @@ interface PhotoGridProps {
 function MonthHeading({
   month,
   photos,
+  isComplete,
   selection,
   onToggle,
 }: PhotoGridProps & { month: string }): ReactElement {
@@ -32,15 +35,17 @@ function MonthHeading({
       <Text role="heading" variant="cardTitle" style={styles.month}>
         {title}
       </Text>
-      <Touchable
-        aria-label={strings.library.toggleMonth(action, title)}
-        onPress={() => onToggle(photos)}
-        style={styles.action}
-      >
-        <Text variant="captionStrong" color="textSecondary">
-          {action}
-        </Text>
-      </Touchable>
+      {isComplete && (
+        <Touchable
+          aria-label={strings.library.toggleMonth(action, title)}
+          onPress={() => onToggle(photos)}
+          style={styles.action}
+        >
+          <Text variant="captionStrong" color="textSecondary">
+            {action}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -52,6 +57,7 @@ interface ShortcutBarProps extends PhotoGridProps {
 
 function ShortcutBar({
   photos,
+  isComplete,
   selection,
   onToggle,
   years,
@@ -64,7 +70,7 @@ function ShortcutBar({
       style={styles.yearBar}
       contentContainerStyle={styles.years}
     >
-      {photos.length <= MAX_IMPORT_PHOTOS && (
+      {isComplete && photos.length <= MAX_IMPORT_PHOTOS && (
         <Chip
           role="checkbox"
           label={strings.library.allPhotos(photos.length)}
@@ -87,9 +93,15 @@ function ShortcutBar({
 }
 
 /** Photos by month, with a shortcut to each year. */
-export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): ReactElement {
+export function PhotoGrid({
+  photos,
+  isComplete,
+  selection,
+  onToggle,
+}: PhotoGridProps): ReactElement {
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
   const rows = buildLibraryRows(photos, COLUMN_COUNT);
+  const oldestMonth = rows.at(-1)?.month;
   const years = [...new Set(rows.map(({ month }) => month.slice(0, 4)))];
 
   function scrollToYear(year: string): void {
@@ -101,6 +113,7 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
     <>
       <ShortcutBar
         photos={photos}
+        isComplete={isComplete}
         selection={selection}
         onToggle={onToggle}
         years={years}
@@ -109,7 +122,7 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
       <FlashList
         ref={listRef}
         data={rows}
-        extraData={selection}
+        extraData={[selection, isComplete]}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         contentContainerStyle={styles.list}
@@ -118,6 +131,7 @@ export function PhotoGrid({ photos, selection, onToggle }: PhotoGridProps): Reac
             <MonthHeading
               month={row.month}
               photos={row.photos}
+              isComplete={isComplete || row.month !== oldestMonth}
               selection={selection}
               onToggle={onToggle}
             />
@@ -138,6 +152,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    minHeight: sizes.touchTarget + spacing.sm,
     columnGap: spacing.md,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screen,
