@@ -5,8 +5,14 @@ import type { Diary } from '@/lib/diary';
 
 export type FormerMembership = ApiSchemas['FormerMembership'];
 
-/** Syncs first, so that a choice that is still queued is neither missed nor sent after a later one. */
+/**
+ * Syncs first, so that a choice that is still queued is neither missed nor sent after a later one.
+ * Offline it sends nothing, and returns no memberships.
+ */
 export async function fetchFormerMemberships(diary: Diary): Promise<FormerMembership[]> {
+  if ((await diary.platform.network.getStatus()) === 'offline') {
+    return [];
+  }
   await syncDiaryRecords(diary);
   const { memberships } = await callApi(diary.platform, (api) =>
     api.request('get', '/me/former-memberships', {}),
