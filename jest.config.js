@@ -9,6 +9,7 @@ const roots = ['<rootDir>/src'];
 
 module.exports = {
   testTimeout: 30_000,
+  maxWorkers: '100%',
   globalSetup: '<rootDir>/test/clearTemporaryFiles.js',
   projects: [
     {

@@ -7,7 +7,6 @@ import { createProxyServer } from 'http-proxy-3';
 
 import {
   API_PATH,
-  BUNDLE_PATH,
   EMAILS_PATH,
   ERASE_PATH,
   FRAMELESS_COOKIE,
@@ -22,6 +21,7 @@ export interface PreviewServerOptions {
   previewPort: number;
   metroPort: number;
   serverPort: number;
+  bundlePath: string;
   inbox: readonly ReceivedEmail[];
 }
 
@@ -54,7 +54,7 @@ function hasCookie(request: IncomingMessage, name: string): boolean {
 }
 
 /** Any route opens the controls, whose iframe then requests the same route and gets the app. */
-function findPage(request: IncomingMessage): Resource | undefined {
+function findPage(request: IncomingMessage, bundlePath: string): Resource | undefined {
   if (!request.headers.accept?.includes('text/html')) {
     return undefined;
   }
@@ -63,7 +63,7 @@ function findPage(request: IncomingMessage): Resource | undefined {
   const path = isApp ? 'dev/preview/app.html' : 'dev/preview/controls.html';
   return {
     type: 'text/html',
-    load: async () => (await readFile(path, 'utf8')).replace('%BUNDLE_PATH%', BUNDLE_PATH),
+    load: async () => (await readFile(path, 'utf8')).replace('%BUNDLE_PATH%', bundlePath),
   };
 }
 
@@ -105,7 +105,7 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
   const server = createServer((request, response) => {
     const url = new URL(request.url ?? '/', 'http://localhost');
     const isApiRequest = url.pathname.startsWith(`${API_PATH}/`);
-    const resource = resources[url.pathname] ?? findPage(request);
+    const resource = resources[url.pathname] ?? findPage(request, options.bundlePath);
     if (isApiRequest && hasCookie(request, OFFLINE_COOKIE)) {
       request.socket.destroy();
     } else if (isApiRequest && request.headers['sec-fetch-mode'] === 'navigate') {

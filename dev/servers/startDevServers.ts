@@ -55,7 +55,7 @@ function startLeafbackServer(ports: Ports, env: NodeJS.ProcessEnv): void {
 }
 
 /** Starts the preview, the SMTP server, the Leafback server and Metro, with the settings in `env`. */
-export async function startDevServers(env: NodeJS.ProcessEnv): Promise<void> {
+export async function startDevServers(env: NodeJS.ProcessEnv, bundlePath: string): Promise<void> {
   const ports = portsSchema.parse(env);
   process.on('SIGINT', () => process.exit());
   process.on('SIGTERM', () => process.exit());
@@ -63,6 +63,7 @@ export async function startDevServers(env: NodeJS.ProcessEnv): Promise<void> {
     previewPort: ports.PREVIEW_PORT,
     metroPort: ports.METRO_PORT,
     serverPort: ports.SERVER_PORT,
+    bundlePath,
     inbox: await startMailServer(ports.SMTP_PORT),
   });
   startLeafbackServer(ports, env);

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import pg from 'pg';
 
+import { RELEASE_BUNDLE_PATH } from '../../dev/constants';
 import { startDevServers } from '../../dev/servers/startDevServers';
 import { FIRST_PORT } from './settings';
 
@@ -24,21 +25,24 @@ async function deletePreviousRun(): Promise<void> {
 }
 
 void deletePreviousRun().then(() =>
-  startDevServers({
-    ...process.env,
-    PREVIEW_PORT: `${FIRST_PORT}`,
-    METRO_PORT: `${FIRST_PORT + 1}`,
-    SERVER_PORT: `${FIRST_PORT + 2}`,
-    SMTP_PORT: `${FIRST_PORT + 3}`,
-    PUBLIC_URL: `http://localhost:${FIRST_PORT + 2}`,
-    DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
-    PHOTO_DIRECTORY,
-    S3_BUCKET_URL: '',
-    S3_ACCESS_KEY_ID: '',
-    S3_SECRET_ACCESS_KEY: '',
-    // Metro then neither watches files nor uses the internet.
-    CI: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
-  }),
+  startDevServers(
+    {
+      ...process.env,
+      PREVIEW_PORT: `${FIRST_PORT}`,
+      METRO_PORT: `${FIRST_PORT + 1}`,
+      SERVER_PORT: `${FIRST_PORT + 2}`,
+      SMTP_PORT: `${FIRST_PORT + 3}`,
+      PUBLIC_URL: `http://localhost:${FIRST_PORT + 2}`,
+      DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
+      PHOTO_DIRECTORY,
+      S3_BUCKET_URL: '',
+      S3_ACCESS_KEY_ID: '',
+      S3_SECRET_ACCESS_KEY: '',
+      // Metro then neither watches files nor uses the internet.
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+    RELEASE_BUNDLE_PATH,
+  ),
 );

@@ -1,6 +1,6 @@
 import { expect, request } from '@playwright/test';
 
-import { API_PATH, BUNDLE_PATH } from '../../dev/constants';
+import { API_PATH, DEBUG_BUNDLE_PATH, RELEASE_BUNDLE_PATH } from '../../dev/constants';
 import { PREVIEW_URL, RUNNING_PREVIEW_URL } from './settings';
 
 const START_TIMEOUT_MS = 180_000;
@@ -15,7 +15,8 @@ export default async function waitForServers(): Promise<void> {
       timeout: START_TIMEOUT_MS,
     });
   }
-  const response = await client.get(BUNDLE_PATH, { timeout: BUNDLE_TIMEOUT_MS });
+  const bundlePath = RUNNING_PREVIEW_URL ? DEBUG_BUNDLE_PATH : RELEASE_BUNDLE_PATH;
+  const response = await client.get(bundlePath, { timeout: BUNDLE_TIMEOUT_MS });
   if (!response.ok()) {
     throw new Error(`Metro could not build the app: ${await response.text()}`);
   }
