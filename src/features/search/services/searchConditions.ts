@@ -1,33 +1,45 @@
 import { and, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { belongsToTree, isInYear, isLiveTree, isLiveVisit, trees, visits } from '@/lib/db';
+import { belongsToTree, isLiveTree, isLiveVisit, trees, visitRowId, visits } from '@/lib/db';
 
 import { hasPeriod, type SearchFilter } from '../utils/searchQuery';
 
 /** The name, species, place and memorial name, which are the first line of `searchText`. */
 const treeIdentity = sql`substr(${trees.searchText}, 1, instr(${trees.searchText}, char(10)))`;
 
+/** Every year from the first visit's to the last one's. */
+const diaryYears = sql`with recursive years(value) as (
+    select (select cast(min(takenAtLocal) as integer) from visits)
+    union all
+    select value + 1 from years where value < (select cast(max(takenAtLocal) as integer) from visits)
+  ) select value from years`;
+
 /** Unlike LIKE, `instr` gives no meaning to `%` and `_`. */
 function containsTerm(text: SQLWrapper, term: string): SQL {
   return sql`instr(${text}, ${term}) > 0`;
 }
 
-/** A pattern match allocates no string, and so scans faster than a comparison with `substr`. */
-function isInMonth(month: number): SQL {
-  return sql`${visits.takenAtLocal} glob ${`????-${`${month}`.padStart(2, '0')}*`}`;
-}
-
-function isInPeriod({ years, months }: SearchFilter): SQL | undefined {
-  return and(or(...years.map(isInYear)), or(...months.map(isInMonth)));
+/**
+ * A subquery for `column` of the period's undeleted visits. Each year or month is a prefix of
+ * `takenAtLocal`, and so one range of `visits_by_local_time`.
+ */
+function selectInPeriod(column: SQLWrapper, { years, months }: SearchFilter): SQL {
+  const yearRows =
+    years.length > 0 ? sql`select value from json_each(${JSON.stringify(years)})` : diaryYears;
+  const monthTexts = months.length > 0 ? months.map((month) => `${month}`.padStart(2, '0')) : [''];
+  const prefix = sql`printf('%04d-%s', year.value, month.value)`;
+  return sql`(select ${column}
+    from (${yearRows}) as year
+    cross join json_each(${JSON.stringify(monthTexts)}) as month
+    cross join ${visits} on ${visits.takenAtLocal} between ${prefix} and ${prefix} || '~'
+    where ${isNull(visits.deletedAt)})`;
 }
 
 /** A tree matches if it contains every term, and has a visit in the period. */
 function matchesTree(filter: SearchFilter): SQL | undefined {
-  const hasVisitInPeriod = sql`${trees.id} in (select ${visits.treeId} from ${visits}
-    where ${and(isNull(visits.deletedAt), isInPeriod(filter))})`;
   return and(
     ...filter.terms.map((term) => containsTerm(trees.searchText, term)),
-    hasPeriod(filter) ? hasVisitInPeriod : undefined,
+    hasPeriod(filter) ? sql`${trees.id} in ${selectInPeriod(visits.treeId, filter)}` : undefined,
   );
 }
 
@@ -37,12 +49,16 @@ function matchesTree(filter: SearchFilter): SQL | undefined {
  */
 function matchesVisit(filter: SearchFilter): SQL | undefined {
   const isInNote = (term: string): SQL => containsTerm(visits.searchText, term);
-  return and(
-    hasPeriod(filter) ? isInPeriod(filter) : or(...filter.terms.map(isInNote)),
-    ...filter.terms.map((term) =>
-      or(isInNote(term), belongsToTree(containsTerm(treeIdentity, term))),
-    ),
+  // The longest term is likely the rarest, and rules out most visits before the others are tested.
+  const terms = [...filter.terms].sort((first, second) => second.length - first.length);
+  const hasEveryTerm = and(
+    ...terms.map((term) => or(isInNote(term), belongsToTree(containsTerm(treeIdentity, term)))),
   );
+  if (hasPeriod(filter)) {
+    return and(sql`+${visitRowId} in ${selectInPeriod(visitRowId, filter)}`, hasEveryTerm);
+  }
+  const hasTermInNote = or(...terms.map(isInNote));
+  return terms.length === 1 ? hasTermInNote : and(hasEveryTerm, hasTermInNote);
 }
 
 export function buildTreeCondition(filters: SearchFilter[]): SQL | undefined {

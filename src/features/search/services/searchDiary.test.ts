@@ -189,6 +189,18 @@ describe('with visits in several months', () => {
   });
 });
 
+it('finds a month in years that are far apart', async () => {
+  const treeId = await createTestTree(diary);
+  await createTestVisit(diary, treeId, { takenAtLocal: '1926-04-30T23:59:59', note: 'Planted' });
+  await createTestVisit(diary, treeId, { takenAtLocal: '2026-04-01T00:00:00', note: 'A century' });
+
+  expect(await findNotes('', { month: 4 })).toEqual(['A century', 'Planted']);
+});
+
+it('finds nothing for a month in a diary without visits', async () => {
+  expect(await findNotes('', { month: 4 })).toEqual([]);
+});
+
 describe('counting visits', () => {
   const query = { text: '2019 2020 2021 2022 2023 2024 2025 2026', year: null, month: null };
 
