@@ -1,9 +1,9 @@
 /** The preview server forwards this path to the Leafback server. */
 export const API_PATH = '/api';
 const BUNDLE_PATH =
-  '/dev/index.bundle?platform=web&transform.routerRoot=src/app&transform.reactCompiler=true';
+  '/dev/index.bundle?platform=web&lazy=true&transform.routerRoot=src/app&transform.reactCompiler=true';
 /** Metro's bundle of the dev entry, with React's warnings and Fast Refresh. */
-export const DEBUG_BUNDLE_PATH = `${BUNDLE_PATH}&dev=true&lazy=true`;
+export const DEBUG_BUNDLE_PATH = `${BUNDLE_PATH}&dev=true`;
 /** The same entry without them, as in a release. It starts and renders faster. */
 export const RELEASE_BUNDLE_PATH = `${BUNDLE_PATH}&dev=false`;
 export const EMAILS_PATH = '/preview/emails';
