@@ -79,4 +79,13 @@ test('memberships', async ({ openPhone }) => {
   await captureAt(owner, /the owner\?/, 'hand-over-confirm');
   await clickButton(owner, 'Hand over');
   await captureAt(owner, 'You are one of its keepers.', 'hand-over-done');
+
+  await keeper.syncNow();
+  await keeper.openTree(TREE.name, '/invite');
+  await clickButton(keeper, /^Jo/);
+  await clickButton(keeper, 'Remove from tree');
+  await clickButton(keeper, 'Remove');
+  await keeper.page.getByText('1 person').last().waitFor();
+  await owner.navigate('/settings/account');
+  await captureCentered(owner, 'Trees you no longer keep', 'former-trees');
 });
