@@ -110,3 +110,7 @@ export function loseResponse(api: ApiClient, lostIndex: number): ApiClient {
     }
   });
 }
+
+export async function readNotes(device: Awaited<ReturnType<typeof createDevice>>) {
+  return (await device.readVisits()).map(({ note }) => note).sort();
+}
